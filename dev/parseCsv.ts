@@ -1,0 +1,61 @@
+import { readFile, stat } from 'node:fs/promises';
+import { createInstance } from 'i18next';
+import { csv } from '../src/i18n/en/csv';
+import { createImportDraft } from '../src/modules/csv/importDraft';
+import type { ImportDraft } from '../src/modules/csv/importDraft';
+import { getDeviceDateOrder } from '../src/modules/csv/dateCell';
+import { MAX_CSV_MEGABYTES, openImportFile } from '../src/modules/csv/importFile';
+import type { ImportError } from '../src/modules/csv/importFile';
+import { listUnknownCategories } from '../src/modules/csv/importPlan';
+import { MAX_CSV_ROW_COUNT } from '../src/modules/csv/table';
+import { toDay } from '../src/modules/dates/day';
+
+const systemLocale = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale);
+const dateOrder = getDeviceDateOrder({ countryCode: systemLocale.maximize().region ?? '' });
+
+async function describeError(error: ImportError): Promise<string> {
+  const t = await createInstance().init({ lng: 'en', resources: { en: { translation: { csv } } } });
+  return t(`csv.rejections.${error.kind}`, {
+    ...error,
+    maxMegabytes: MAX_CSV_MEGABYTES,
+    maxRowCount: MAX_CSV_ROW_COUNT.toLocaleString('en'),
+  });
+}
+
+/** Includes the two questions that the review screen would ask: categories and date order. */
+function listProblems({ rows, dateQuestion }: ImportDraft): object[] {
+  const rowProblems = rows.flatMap(({ rowNumber, problems }) =>
+    problems.map(problem => ({ rowNumber, ...problem })),
+  );
+  const categoryProblems = listUnknownCategories(rows).map(({ value, rowNumbers }) => ({
+    rowNumbers,
+    cause: 'categoryUnknown',
+    field: 'category',
+    value,
+  }));
+  const dateProblems = dateQuestion
+    ? [{ cause: 'dateOrderAmbiguous', field: 'purchaseDate', value: dateQuestion.value, dateOrder }]
+    : [];
+  return [...rowProblems, ...categoryProblems, ...dateProblems];
+}
+
+async function printImport(path: string | undefined): Promise<void> {
+  if (path === undefined) {
+    throw new Error('Usage: npm run --silent parse-csv -- FILE');
+  }
+  const { table, columns, error } = await openImportFile({
+    byteCount: (await stat(path)).size,
+    readText: () => readFile(path, 'utf8'),
+  });
+  if (error) {
+    throw new Error(await describeError(error));
+  }
+  const draft = await createImportDraft(table, { columns, dateOrder, today: toDay(new Date()) });
+  const items = draft.rows.flatMap(row => row.item ?? []);
+  console.log(JSON.stringify({ items, problems: listProblems(draft) }, null, 2));
+}
+
+printImport(process.argv[2]).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
