@@ -37,6 +37,9 @@ async function findWornItemIds(executor: SqlExecutor, { itemIds, wornOn }: WearR
 export function logWears(db: Db, context: WriteContext, request: WearRequest): Promise<WearResult> {
   const { itemIds, wornOn, preset, allowsRepeat } = request;
   return db.transaction(async transaction => {
+    if (itemIds.length === 0) {
+      throw new Error('itemIds must not be empty.');
+    }
     const wornItemIds = allowsRepeat ? [] : await findWornItemIds(transaction, request);
     if (wornItemIds.length > 0) {
       return { status: 'alreadyWorn', itemIds: wornItemIds };
