@@ -13,12 +13,23 @@ async function enableForeignKeys(db: Db): Promise<void> {
   }
 }
 
+/** Reads the whole file, so it runs only before an upgrade writes to it. */
+async function assertFileIsIntact(db: Db): Promise<void> {
+  const [row] = await db.execute<{ quick_check: string }>('PRAGMA quick_check(1)');
+  if (row?.quick_check !== 'ok') {
+    throw new Error(`The database is malformed: ${row?.quick_check}`);
+  }
+}
+
 async function applyMigrations(db: Db): Promise<void> {
   const [row] = await db.execute<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = row?.user_version ?? 0;
   if (storedVersion > MIGRATIONS.length) {
     const message = `user_version is ${storedVersion}; the maximum is ${MIGRATIONS.length}.`;
     throw Object.assign(new Error(message), { name: NEWER_SCHEMA_ERROR_NAME });
+  }
+  if (storedVersion < MIGRATIONS.length) {
+    await assertFileIsIntact(db);
   }
   for (const [index, statements] of MIGRATIONS.slice(storedVersion).entries()) {
     await db.transaction(async transaction => {

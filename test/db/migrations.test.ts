@@ -104,6 +104,13 @@ test.each(VERSIONS.map(version => version - 1))(
   },
 );
 
+test('an older file whose last page is incomplete is reported as damaged, and not upgraded', async () => {
+  const { db } = await createFakeDatabase(readFixture(1).subarray(0, -1000));
+
+  expect(await prepareDatabase(db).catch(classifyDatabaseError)).toBe('damaged');
+  expect(await getPragma(db, 'user_version')).toBe(1);
+});
+
 test('a newer schema is refused and its file is untouched', async () => {
   const database = await openWithoutUpgrade(LATEST_VERSION);
   await database.db.execute(`PRAGMA user_version = ${LATEST_VERSION + 1}`);

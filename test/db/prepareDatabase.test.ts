@@ -6,7 +6,8 @@ import { TODAY } from '../modules/support/records';
 import { getPragma, openPopulatedDatabase, verifyOpenedDatabases } from './support/testDatabase';
 
 const PAGE_SIZE = 4096;
-const READ_ONLY_STATEMENT = /^\s*(SELECT\b|PRAGMA foreign_keys\b|PRAGMA user_version$)/;
+const READ_ONLY_STATEMENT =
+  /^\s*(SELECT\b|PRAGMA (foreign_keys|quick_check)\b|PRAGMA user_version$)/;
 
 afterEach(verifyOpenedDatabases);
 
