@@ -26,7 +26,10 @@ const day = z.iso.date();
 const timestamp = z.iso.datetime();
 
 function createNameSchema(maxLength: number) {
-  return z.string().refine(name => name === name.trim() && validateName(name, maxLength) === null);
+  return z
+    .string()
+    .trim()
+    .refine(name => validateName(name, maxLength) === null);
 }
 
 function createTextSchema(maxLength: number) {

@@ -34,13 +34,18 @@ function getId(row: { id: string }): string {
   return row.id;
 }
 
-/** Returns the first primary key or foreign key violation in `snapshot`. */
+/** Returns the first repeated key, repeated preset position or broken reference in `snapshot`. */
 export function findIntegrityError(snapshot: Snapshot): IntegrityError | null {
   const { items, outfitPresets, outfitPresetItems, outfitLogs, wears } = snapshot;
   return (
     findDuplicate('items', items, getId) ??
     findDuplicate('outfitPresets', outfitPresets, getId) ??
     findDuplicate('outfitPresetItems', outfitPresetItems, row => `${row.presetId} ${row.itemId}`) ??
+    findDuplicate(
+      'outfitPresetItems',
+      outfitPresetItems,
+      row => `${row.presetId} ${row.position}`,
+    ) ??
     findDuplicate('outfitLogs', outfitLogs, getId) ??
     findDuplicate('wears', wears, getId) ??
     findBrokenReference('outfitPresetItems', outfitPresetItems, 'presetId', outfitPresets) ??
