@@ -17,10 +17,10 @@ function createError(error: PriceError): ParsedPrice {
 
 /**
  * Parses a typed price. A comma or a point is the decimal mark, and never a group separator.
- * `currencySymbol` is ignored in `text`, as is any surrounding Unicode currency sign.
+ * `currencySymbol` and any Unicode currency sign are ignored around the number, but not inside it.
  */
 export function parsePrice(text: string, currencySymbol = ''): ParsedPrice {
-  const amountText = toAsciiDigits(text.replace(currencySymbol, '')).replace(
+  const amountText = toAsciiDigits(text.replace(currencySymbol, ' ')).replace(
     SURROUNDING_SYMBOLS,
     '',
   );
