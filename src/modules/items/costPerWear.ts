@@ -17,7 +17,10 @@ export function getCostPerWear(totals: WearTotals): number | null {
 export function getAverageCostPerWear(items: readonly WearTotals[]): number | null {
   const wornItems = items.filter(isWorn);
   const costSum = wornItems.reduce((sum, item) => sum + (getExactCostPerWear(item) ?? 0), 0);
-  return wornItems.length === 0 ? null : Math.round(costSum / wornItems.length);
+  // `toFixed` removes the floating-point error that would round an exact half down.
+  return wornItems.length === 0
+    ? null
+    : Math.round(Number((costSum / wornItems.length).toFixed(6)));
 }
 
 /** Returns the sum of the displayed costs of the worn `items`, or null if none is worn. */
