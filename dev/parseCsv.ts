@@ -1,26 +1,16 @@
 import { readFile, stat } from 'node:fs/promises';
-import { createInstance } from 'i18next';
-import { csv } from '../src/i18n/en/csv';
+import { formatTableError } from '../src/hooks/csv/formatTableError';
+import { createI18n } from '../src/i18n/createI18n';
 import { createImportDraft } from '../src/modules/csv/importDraft';
 import type { ImportDraft } from '../src/modules/csv/importDraft';
 import { getDeviceDateOrder } from '../src/modules/csv/dateCell';
-import { MAX_CSV_MEGABYTES, openImportFile } from '../src/modules/csv/importFile';
-import type { ImportError } from '../src/modules/csv/importFile';
+import { MAX_CSV_MEGABYTES, parseImportFile } from '../src/modules/csv/importFile';
 import { listUnknownCategories } from '../src/modules/csv/importPlan';
-import { MAX_CSV_ROW_COUNT } from '../src/modules/csv/table';
 import { toDay } from '../src/modules/dates/day';
 
 const systemLocale = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale);
 const dateOrder = getDeviceDateOrder({ countryCode: systemLocale.maximize().region ?? '' });
-
-async function describeError(error: ImportError): Promise<string> {
-  const t = await createInstance().init({ lng: 'en', resources: { en: { translation: { csv } } } });
-  return t(`csv.rejections.${error.kind}`, {
-    ...error,
-    maxMegabytes: MAX_CSV_MEGABYTES,
-    maxRowCount: MAX_CSV_ROW_COUNT.toLocaleString('en'),
-  });
-}
+const { t } = createI18n('en');
 
 /** Includes the two questions that the review screen would ask: categories and date order. */
 function listProblems({ rows, dateQuestion }: ImportDraft): object[] {
@@ -43,12 +33,12 @@ async function printImport(path: string | undefined): Promise<void> {
   if (path === undefined) {
     throw new Error('Usage: npm run --silent parse-csv -- FILE');
   }
-  const { table, columns, error } = await openImportFile({
-    byteCount: (await stat(path)).size,
-    readText: () => readFile(path, 'utf8'),
-  });
+  if ((await stat(path)).size > MAX_CSV_MEGABYTES * 1024 * 1024) {
+    throw new Error(t('common.fileTooLarge', { maxMegabytes: MAX_CSV_MEGABYTES }));
+  }
+  const { table, columns, error } = parseImportFile(await readFile(path, 'utf8'));
   if (error) {
-    throw new Error(await describeError(error));
+    throw new Error(formatTableError(t, error));
   }
   const draft = await createImportDraft(table, { columns, dateOrder, today: toDay(new Date()) });
   const items = draft.rows.flatMap(row => row.item ?? []);

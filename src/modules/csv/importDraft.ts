@@ -27,7 +27,7 @@ export type ImportDraft = {
   dateQuestion: DateQuestion | null;
 };
 
-const ROWS_PER_BATCH = 500;
+export const ROWS_PER_BATCH = 500;
 const TOTAL_LABEL =
   /^((grand |sub-? ?)?totals?( (spent|cost|value|price|wears|items))?|sum|average|\S+ (sub)?total) ?(:.*|\(.*\))?$/i;
 

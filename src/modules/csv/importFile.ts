@@ -4,34 +4,17 @@ import { getCell, parseTable } from './table';
 import type { Table, TableError } from './table';
 
 export const MAX_CSV_MEGABYTES = 5;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-export type ImportError = TableError | { kind: 'tooLarge' | 'unreadable' };
-
-export type OpenedFile =
+export type ParsedImportFile =
   | { table: Table; columns: ColumnMapping; error: null }
-  | { table: null; columns: null; error: ImportError };
+  | { table: null; columns: null; error: TableError };
 
-type FileSource = { byteCount: number | null; readText(): Promise<string> };
-
-function createError(error: ImportError): OpenedFile {
+function createError(error: TableError): ParsedImportFile {
   return { table: null, columns: null, error };
 }
 
-function isTooLarge(byteCount: number): boolean {
-  return byteCount > MAX_CSV_MEGABYTES * BYTES_PER_MEGABYTE;
-}
-
-/** Reads `file` and suggests its columns. A file whose `byteCount` is too large is never read. */
-export async function openImportFile(file: FileSource): Promise<OpenedFile> {
-  if (isTooLarge(file.byteCount ?? 0)) {
-    return createError({ kind: 'tooLarge' });
-  }
-  const text = await file.readText();
-  // Covers a null `byteCount`: UTF-8 takes at least one byte for each code unit.
-  if (isTooLarge(text.length)) {
-    return createError({ kind: 'tooLarge' });
-  }
+/** Parses the decoded `text` of a file, once, and suggests a column for each field. */
+export function parseImportFile(text: string): ParsedImportFile {
   const { table, error } = parseTable(text);
   if (error) {
     return createError(error);

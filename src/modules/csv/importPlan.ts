@@ -68,8 +68,15 @@ export function listUnknownCategories(rows: readonly ImportRow[]): UnknownCatego
   return Array.from(categoriesByKey.values());
 }
 
+/** Only such a row takes a price from the user, so a change of column leaves no hidden override. */
+export function hasPriceProblem({ problems }: Pick<ImportRow, 'problems'>): boolean {
+  return problems.some(problem => problem.field === 'price');
+}
+
 function applyDecisions(item: ImportItem, row: ImportRow, decisions: ImportDecisions): ImportItem {
-  const priceMinor = decisions.pricesByRowNumber.get(row.rowNumber);
+  const priceMinor = hasPriceProblem(row)
+    ? decisions.pricesByRowNumber.get(row.rowNumber)
+    : undefined;
   const category = decisions.categoriesByKey.get(foldText(row.unknownCategory ?? ''));
   return {
     ...item,

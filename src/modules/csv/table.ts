@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { removeFormulaGuard } from './formulaGuard';
 import { matchHeader } from './headers';
 
-export const MAX_CSV_ROW_COUNT = 10_000;
+const MAX_CSV_ROW_COUNT = 10_000;
 
 export type TableRow = {
   /** The row's number in a spreadsheet, from 1. Title and empty rows count. */
@@ -15,7 +15,8 @@ export type TableRow = {
 export type Table = { headers: string[]; rows: TableRow[] };
 
 export type TableError =
-  | { kind: 'empty' | 'workbook' | 'notUtf8' | 'noNames' | 'noRows' | 'tooManyRows' }
+  | { kind: 'empty' | 'workbook' | 'notUtf8' | 'noNames' | 'noRows' }
+  | { kind: 'tooManyRows'; maxRowCount: number }
   | { kind: 'unclosedQuote'; rowNumber: number };
 
 export type ParsedTable = { table: Table; error: null } | { table: null; error: TableError };
@@ -99,7 +100,7 @@ function parseRows(text: string, header: Header): ParsedTable {
       if (errors.length > 0) {
         error = { kind: 'unclosedQuote', rowNumber };
       } else if (isDataRow && rows.push({ rowNumber, cells }) > MAX_CSV_ROW_COUNT) {
-        error = { kind: 'tooManyRows' };
+        error = { kind: 'tooManyRows', maxRowCount: MAX_CSV_ROW_COUNT };
       }
       if (error) {
         parser.abort();

@@ -1,6 +1,7 @@
 import { getDeviceDateOrder } from '../../../src/modules/csv/dateCell';
 import { createImportDraft } from '../../../src/modules/csv/importDraft';
-import { importColumn, importText, openText, TODAY } from './support';
+import { parseImportFile } from '../../../src/modules/csv/importFile';
+import { importColumn, importText, TODAY } from './support';
 
 describe('prices', () => {
   test.each([
@@ -178,7 +179,7 @@ describe('text', () => {
 });
 
 test('a long table reports progress between batches', async () => {
-  const { table, columns } = await openText(`Name,Price\n${'Hat,5\n'.repeat(2000)}`);
+  const { table, columns } = parseImportFile(`Name,Price\n${'Hat,5\n'.repeat(2000)}`);
   const onProgress = jest.fn();
   await createImportDraft(table, { columns, dateOrder: 'dayFirst', today: TODAY }, onProgress);
   expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);

@@ -39,6 +39,11 @@ describe('rows with no price', () => {
   });
 });
 
+test('a typed price never replaces a valid price from the file', async () => {
+  const { items } = await planText('Name,Price\nHat,5', { pricesByRowNumber: new Map([[2, 0]]) });
+  expect(items[0].priceMinor).toBe(500);
+});
+
 describe('unknown categories', () => {
   const text = 'Name,Price,Category\nA,1,Knits\nB,1,Shoes\nC,1,KNITS\nD,1,Swim\nE,1,';
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createImportDraft } from '../../../src/modules/csv/importDraft';
-import { openImportFile } from '../../../src/modules/csv/importFile';
+import { parseImportFile } from '../../../src/modules/csv/importFile';
 
 export const TODAY = '2027-01-17';
 
@@ -9,13 +9,9 @@ export function readFixture(name) {
   return readFileSync(join(__dirname, '../../fixtures/csv', name), 'utf8');
 }
 
-export function openText(text) {
-  return openImportFile({ byteCount: Buffer.byteLength(text), readText: async () => text });
-}
-
 /** Runs the importer with its default columns. */
 export async function importText(text, dateOrder = 'dayFirst') {
-  const { table, columns } = await openText(text);
+  const { table, columns } = parseImportFile(text);
   const draft = await createImportDraft(table, { columns, dateOrder, today: TODAY });
   return {
     ...draft,

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { joinDetails } from '../../modules/text/text';
+import { Icon } from '../ui/Icon';
+import { LIST_ROW_STYLE } from '../ui/ListRow';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+type ChoiceRowProps = {
+  title: string;
+  detail?: string;
+  value: string;
+  /** Greys `value` when it stands for no choice. */
+  isUnset?: boolean;
+  onPress(): void;
+};
+
+/** A list row that shows the current choice, and opens a sheet to change it. */
+export function ChoiceRow({ title, detail, value, isUnset, onPress }: ChoiceRowProps) {
+  return (
+    <Touchable label={joinDetails(title, value)} onPress={onPress} style={LIST_ROW_STYLE}>
+      <Column isFlexible>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color="mutedText" numberOfLines={1}>
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      <Row gap="xs" style={styles.choice}>
+        <Text variant="label" color={isUnset ? 'mutedText' : 'accent'} numberOfLines={2}>
+          {value}
+        </Text>
+        <Icon name="chevron-down" size={18} color="mutedText" />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { maxWidth: '50%' } });
