@@ -1,4 +1,3 @@
 <resources>
     <color name="accent">#B9A2FC</color>
-    <color name="window_background">#12141F</color>
 </resources>

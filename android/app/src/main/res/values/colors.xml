@@ -1,5 +1,4 @@
 <resources>
     <color name="brand">#5B21B6</color>
     <color name="accent">#5B21B6</color>
-    <color name="window_background">#F5F7FA</color>
 </resources>

@@ -4,13 +4,13 @@
         <!-- Tints the date dialog, the text cursor and the selection handles. -->
         <item name="colorAccent">@color/accent</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
-        <item name="android:windowBackground">@color/window_background</item>
+        <!-- Continues the launch screen until the first React render covers it. -->
+        <item name="android:windowBackground">@drawable/launch_screen</item>
     </style>
 
     <style name="LaunchTheme" parent="AppTheme">
         <item name="android:navigationBarColor">@color/brand</item>
         <item name="android:statusBarColor">@color/brand</item>
-        <item name="android:windowBackground">@drawable/launch_screen</item>
     </style>
 
 </resources>
