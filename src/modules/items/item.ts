@@ -68,3 +68,7 @@ export function pickItems(itemsById: ItemsById, itemIds: readonly string[]): Ite
 export function listCurrentItems(itemsById: ItemsById): ItemSummary[] {
   return Array.from(itemsById.values()).filter(item => !isArchived(item));
 }
+
+export function listItemsInScope(itemsById: ItemsById, includesArchived: boolean): ItemSummary[] {
+  return includesArchived ? Array.from(itemsById.values()) : listCurrentItems(itemsById);
+}

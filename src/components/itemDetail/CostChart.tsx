@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Path, Svg } from 'react-native-svg';
+import { useFormatters } from '../../hooks/settings/useFormatters';
+import { toMonth } from '../../modules/dates/day';
+import type { CostPoint } from '../../modules/items/costHistory';
+import { joinDetails } from '../../modules/text/text';
+import { usePalette } from '../../theme/theme';
+import { Column, SpreadRow } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+const HEIGHT = 76;
+const INSET = 6;
+
+/** Renders nothing without `points`. */
+export function CostChart({ points }: { points: CostPoint[] }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { formatMoney, formatShortMonth } = useFormatters();
+  const [width, setWidth] = useState(0);
+  const [startPoint] = points;
+  const endPoint = points.at(-1);
+  if (!startPoint || !endPoint) {
+    return null;
+  }
+
+  const getX = (point: CostPoint) => INSET + point.timeFraction * (width - 2 * INSET);
+  const getY = (point: CostPoint) =>
+    HEIGHT - INSET - (point.costMinor / Math.max(1, startPoint.costMinor)) * (HEIGHT - 2 * INSET);
+  const line = `M${points.map(point => `${getX(point)} ${getY(point)}`).join('L')}`;
+  const startMonth = formatShortMonth(toMonth(startPoint.day));
+  const startAmount = formatMoney(startPoint.costMinor);
+  const endAmount = formatMoney(endPoint.costMinor);
+
+  return (
+    <Column
+      accessible
+      role="img"
+      aria-label={t('itemDetail.chartLabel', { startMonth, startAmount, endAmount })}
+      gap="xs"
+    >
+      <View style={styles.plot} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+        {width > 0 && (
+          <Svg width={width} height={HEIGHT}>
+            <Path d={`${line}V${HEIGHT}H${INSET}Z`} fill={palette.accentFill} />
+            <Path
+              d={line}
+              fill="none"
+              stroke={palette.accent}
+              strokeWidth={2.5}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+            <Circle cx={getX(endPoint)} cy={getY(endPoint)} r={5} fill={palette.success} />
+          </Svg>
+        )}
+      </View>
+      <SpreadRow>
+        <Text variant="caption" color="mutedText">
+          {joinDetails(startMonth, startAmount)}
+        </Text>
+        <Text variant="caption" color="mutedText">
+          {joinDetails(t('wears.day.today'), endAmount)}
+        </Text>
+      </SpreadRow>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ plot: { height: HEIGHT } });

@@ -1,0 +1,104 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useItemLabels } from '../../hooks/items/useItemLabels';
+import { useIsCompact } from '../../hooks/shared/useIsCompact';
+import { getItemColour } from '../../modules/items/colours';
+import { getCostPerWear } from '../../modules/items/costPerWear';
+import { isArchived, isFree } from '../../modules/items/item';
+import type { ItemSummary } from '../../modules/items/item';
+import { joinDetails } from '../../modules/text/text';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/theme';
+import { GarmentTile } from '../garments/GarmentTile';
+import { CostLine } from '../items/CostLine';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { PillButton } from '../ui/PillButton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+type ItemRowProps = {
+  item: ItemSummary;
+  isWornToday: boolean;
+  onOpen(item: ItemSummary): void;
+  onAddWear(item: ItemSummary): void;
+};
+
+export const ItemRow = memo(function ItemRowView({
+  item,
+  isWornToday,
+  onOpen,
+  onAddWear,
+}: ItemRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isCompact = useIsCompact();
+  const { formatCostPerWear } = useItemLabels();
+  const { name } = item;
+  const costMinor = getCostPerWear(item);
+  const description = joinDetails(item.brand, t(`items.categories.${item.category}`));
+  const wearCountLabel = t('wears.count', { count: item.wearCount });
+  const freeLabel = isFree(item) && t('items.free');
+
+  return (
+    <Card style={[styles.card, !isCompact && styles.inlineCard]}>
+      <Touchable
+        label={joinDetails(
+          name,
+          description,
+          formatCostPerWear(costMinor),
+          wearCountLabel,
+          freeLabel,
+        )}
+        onPress={() => onOpen(item)}
+        style={[styles.summary, !isCompact && styles.flexible]}
+      >
+        <GarmentTile item={item} size={56} />
+        <View style={[styles.text, styles.flexible]}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <View style={styles.description}>
+            <View style={[styles.colourDot, { backgroundColor: getItemColour(item) }]} />
+            <Text variant="caption" color="mutedText" numberOfLines={2}>
+              {description}
+            </Text>
+          </View>
+          <CostLine costMinor={costMinor} detail={wearCountLabel} />
+          {freeLabel && <Badge label={freeLabel} />}
+        </View>
+      </Touchable>
+      {isArchived(item) ? (
+        <View>
+          <Badge label={t('items.archived')} />
+        </View>
+      ) : (
+        <PillButton
+          text={t('wardrobe.addWear')}
+          label={t(isWornToday ? 'wardrobe.addAnotherWearLabel' : 'wardrobe.addWearLabel', {
+            name,
+          })}
+          isDone={isWornToday}
+          onPress={() => onAddWear(item)}
+        />
+      )}
+    </Card>
+  );
+});
+
+const useStyles = createStyleHook(palette => ({
+  card: { gap: SPACING.sm, padding: SPACING.md, marginBottom: 10 },
+  inlineCard: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  flexible: { flex: 1 },
+  text: { gap: 1 },
+  description: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  colourDot: {
+    width: 10,
+    height: 10,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: palette.switchTrack,
+  },
+}));
