@@ -46,6 +46,15 @@ export class WardrobeModel {
     });
   }
 
+  getTotals() {
+    return {
+      itemCount: this.items.length,
+      unwornCount: this.listItemFigures().filter(item => item.wearCount === 0).length,
+      wearCount: this.items.reduce((sum, item) => sum + item.priorWearCount, this.wears.length),
+      valueMinor: this.items.reduce((sum, item) => sum + item.priceMinor, 0),
+    };
+  }
+
   listPresetFigures() {
     return this.presets
       .map(preset => ({
