@@ -23,6 +23,14 @@ function resolveRequest(context, moduleName, platform) {
 
 const defaultConfig = getDefaultConfig(path.resolve(__dirname, '..'));
 
+function reportEvent(event) {
+  defaultConfig.reporter.update(event);
+  if (event.type === 'server_listening') {
+    const address = `http://${event.address}:${event.port}/`;
+    console.log(`Wearworth preview: ${address}\nWith sample data:  ${address}?sample=demo`);
+  }
+}
+
 module.exports = mergeConfig(defaultConfig, {
   resolver: {
     platforms: ['web'],
@@ -32,5 +40,6 @@ module.exports = mergeConfig(defaultConfig, {
   },
   serializer: { getModulesRunBeforeMainModule: () => [] },
   transformer: { assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry' },
-  server: { port: 8090, enhanceMiddleware: serveStaticFiles },
+  server: { enhanceMiddleware: serveStaticFiles },
+  reporter: { update: reportEvent },
 });

@@ -42,14 +42,15 @@ const DayCell = memo(function DayCellView({
   const styles = useStyles();
   const { formatCount, formatDate } = useFormatters();
   const today = useToday();
+  // Travel can leave a wear on a day that is still ahead.
+  const isUnavailable = day > today && wearCount === 0;
   return (
     <Touchable
       label={joinDetails(formatDate(day), wearCount > 0 && t('wears.count', { count: wearCount }))}
       aria-selected={isSelected}
-      // Travel can leave a wear on a day that is still ahead.
-      disabled={day > today && wearCount === 0}
+      disabled={isUnavailable}
       onPress={() => onSelect(day)}
-      style={[styles.day, isSelected && styles.selectedDay]}
+      style={[styles.day, !isUnavailable && styles.availableDay, isSelected && styles.selectedDay]}
     >
       <Text
         variant="smallLabel"
@@ -149,11 +150,12 @@ const useStyles = createStyleHook(palette => ({
   day: {
     alignItems: 'center',
     gap: 1,
-    minHeight: 59,
+
     paddingBottom: 3,
     borderRadius: RADIUS.control,
     borderWidth: 2,
     borderColor: palette.card,
   },
+  availableDay: { minHeight: 59 },
   selectedDay: { borderColor: palette.accent },
 }));

@@ -26,8 +26,11 @@ export function CostChart({ points }: { points: CostPoint[] }) {
   }
 
   const getX = (point: CostPoint) => INSET + point.timeFraction * (width - 2 * INSET);
+  // On a linear scale, the first few wears would flatten the rest of the curve.
+  const getLevel = (point: CostPoint) => Math.log1p(point.costMinor);
+  const levelRange = getLevel(startPoint) - getLevel(endPoint) || 1;
   const getY = (point: CostPoint) =>
-    HEIGHT - INSET - (point.costMinor / Math.max(1, startPoint.costMinor)) * (HEIGHT - 2 * INSET);
+    INSET + ((getLevel(startPoint) - getLevel(point)) / levelRange) * (HEIGHT - 3 * INSET);
   const line = `M${points.map(point => `${getX(point)} ${getY(point)}`).join('L')}`;
   const startMonth = formatShortMonth(toMonth(startPoint.day));
   const startAmount = formatMoney(startPoint.costMinor);

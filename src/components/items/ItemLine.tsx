@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useItemLabels } from '../../hooks/items/useItemLabels';
 import { useFormatters } from '../../hooks/settings/useFormatters';
 import { useIsCompact } from '../../hooks/shared/useIsCompact';
@@ -19,15 +20,16 @@ import { Touchable } from '../ui/Touchable';
 /** `detail` replaces the wear count under the name. */
 type ItemLineProps = { item: ItemSummary; detail?: string };
 
-/** Returns the line under an item's name, and the screen reader's label for the whole row. */
+/** Returns the parts of the line under an item's name, and the screen reader's label for the whole row. */
 export function useItemLineText({ item, detail }: ItemLineProps) {
   const { t } = useTranslation();
   const { formatCostPerWear } = useItemLabels();
-  const caption = joinDetails(item.brand, detail ?? t('wears.count', { count: item.wearCount }));
+  const usage = detail ?? t('wears.count', { count: item.wearCount });
+  const caption = item.brand ? [item.brand, usage] : [usage];
   const cost = formatCostPerWear(getCostPerWear(item));
   return {
     caption,
-    label: joinDetails(item.name, caption, cost, isArchived(item) && t('items.archived')),
+    label: joinDetails(item.name, ...caption, cost, isArchived(item) && t('items.archived')),
   };
 }
 
@@ -46,7 +48,7 @@ export function CostLabel({ costMinor }: { costMinor: number | null }) {
   );
 }
 
-type ItemLineContentProps = { item: ItemSummary; caption: string; trailing?: ReactNode };
+type ItemLineContentProps = { item: ItemSummary; caption: string[]; trailing?: ReactNode };
 
 /** The children of a compact item row. It ends with `trailing`, or else with the cost per wear. */
 export function ItemLineContent({ item, caption, trailing }: ItemLineContentProps) {
@@ -60,9 +62,13 @@ export function ItemLineContent({ item, caption, trailing }: ItemLineContentProp
         <Text variant="strong" numberOfLines={2}>
           {item.name}
         </Text>
-        <Text variant="caption" color="mutedText" numberOfLines={2}>
-          {caption}
-        </Text>
+        <View style={styles.caption}>
+          {caption.map((part, index) => (
+            <Text key={index} variant="caption" color="mutedText" numberOfLines={2}>
+              {index < caption.length - 1 ? `${part} ·` : part}
+            </Text>
+          ))}
+        </View>
         {isArchived(item) && <Badge label={t('items.archived')} />}
         {isCompact && cost}
       </Column>
@@ -84,4 +90,8 @@ export const ItemLink = memo(function ItemLinkView({ item, detail }: ItemLinePro
       <ItemLineContent item={item} caption={caption} />
     </Touchable>
   );
+});
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
 });

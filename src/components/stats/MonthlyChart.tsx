@@ -8,83 +8,102 @@ import { usePalette } from '../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import type { TextProps } from '../ui/Text';
 
-const PLOT_HEIGHT = 96;
+const MAX_BAR_HEIGHT = 92;
 const BAR_WIDTH = 28;
+/** The space that the chart library leaves above its tallest bar. */
+const CHART_TOP_PADDING = 10;
+const VALUE_LABEL_HEIGHT = 24;
 
-function LabelRow({ labels, isMuted }: { labels: string[]; isMuted?: boolean }) {
+function ColumnLabel({ style, ...props }: TextProps) {
   return (
-    <View style={styles.labels}>
-      {labels.map((label, index) => (
-        <Text
-          key={index}
-          variant={isMuted ? 'caption' : 'label'}
-          color={isMuted ? 'mutedText' : 'text'}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          isCentered
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      ))}
+    <Text
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      isCentered
+      style={[styles.column, style]}
+      {...props}
+    />
+  );
+}
+
+function Bars({ values, maxValue, width }: { values: number[]; maxValue: number; width: number }) {
+  const palette = usePalette();
+  const spacing = width / values.length - BAR_WIDTH;
+  const bars = values.map((value, index) => ({
+    value,
+    frontColor: index === values.length - 1 ? palette.success : palette.chartBar,
+  }));
+  return (
+    <View style={[styles.bars, { left: spacing / 2 }]}>
+      <BarChart
+        data={bars}
+        width={width}
+        parentWidth={width}
+        height={MAX_BAR_HEIGHT}
+        maxValue={maxValue}
+        noOfSections={1}
+        barWidth={BAR_WIDTH}
+        barBorderRadius={8}
+        spacing={spacing}
+        initialSpacing={0}
+        endSpacing={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        hideYAxisText
+        hideRules
+        disableScroll
+        disablePress
+      />
     </View>
   );
 }
 
-/** The labels are the app's own text, because the chart's are confined to the width of a bar. */
+/** The labels are the app's own text, because the library confines its labels to a bar's width. */
 export function MonthlyChart({ months }: { months: MonthlyWearCount[] }) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { formatCount, formatLongMonth, formatMonthName } = useFormatters();
   const [width, setWidth] = useState(0);
   const title = t('stats.wearsPerMonth');
+  const values = months.map(({ wearCount }) => wearCount);
+  const maxValue = Math.max(1, ...values);
   const descriptions = months.map(
     ({ month, wearCount }) =>
       `${formatLongMonth(month)}: ${t('wears.count', { count: wearCount })}`,
   );
-  const spacing = width / months.length - BAR_WIDTH;
-  const bars = months.map(({ wearCount }, index) => ({
-    value: wearCount,
-    frontColor: index === months.length - 1 ? palette.success : palette.chartBar,
-  }));
 
   return (
     <Card accessible role="img" aria-label={[title, ...descriptions].join('. ')}>
       <Text variant="rowTitle">{title}</Text>
       <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-        <LabelRow labels={months.map(({ wearCount }) => formatCount(wearCount))} />
-        <View style={styles.plot}>
-          {width > 0 && (
-            <BarChart
-              data={bars}
-              width={width}
-              parentWidth={width}
-              height={PLOT_HEIGHT}
-              maxValue={Math.max(1, ...bars.map(bar => bar.value))}
-              noOfSections={1}
-              barWidth={BAR_WIDTH}
-              barBorderRadius={8}
-              spacing={spacing}
-              initialSpacing={spacing / 2}
-              endSpacing={0}
-              yAxisLabelWidth={0}
-              yAxisThickness={0}
-              xAxisColor={palette.border}
-              hideYAxisText
-              hideRules
-              disableScroll
-              disablePress
-            />
-          )}
+        <View style={[styles.columns, styles.plot]}>
+          {width > 0 && <Bars values={values} maxValue={maxValue} width={width} />}
+          {months.map(({ month, wearCount }) => (
+            <ColumnLabel
+              key={month}
+              variant="label"
+              style={{ marginBottom: (wearCount / maxValue) * MAX_BAR_HEIGHT + 4 }}
+            >
+              {formatCount(wearCount)}
+            </ColumnLabel>
+          ))}
         </View>
-        <LabelRow isMuted labels={months.map(({ month }) => formatMonthName(month))} />
+        <View style={styles.columns}>
+          {months.map(({ month }) => (
+            <ColumnLabel key={month} variant="caption" color="mutedText">
+              {formatMonthName(month)}
+            </ColumnLabel>
+          ))}
+        </View>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  plot: { height: PLOT_HEIGHT + 16, overflow: 'hidden' },
-  labels: { flexDirection: 'row' },
-  label: { flex: 1 },
+  plot: { height: VALUE_LABEL_HEIGHT + MAX_BAR_HEIGHT + 2, marginBottom: 2, overflow: 'hidden' },
+  bars: { position: 'absolute', top: VALUE_LABEL_HEIGHT - CHART_TOP_PADDING, right: 0 },
+  columns: { flexDirection: 'row', alignItems: 'flex-end' },
+  column: { flex: 1 },
 });

@@ -71,7 +71,7 @@ const useStyles = createStyleHook(palette => ({
     height: 56,
     borderTopRightRadius: RADIUS.card - 1,
     borderBottomLeftRadius: 56,
-    backgroundColor: palette.successFill,
+    backgroundColor: palette.highlightFill,
   },
   segment: {
     overflow: 'hidden',

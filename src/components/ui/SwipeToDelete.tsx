@@ -2,31 +2,40 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 import { SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+function DeleteButton({ progress, onPress }: { progress: SharedValue<number>; onPress(): void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // A closed row would let the red show along its edges at fractional pixel densities.
+  const visibility = useAnimatedStyle(() => ({ opacity: progress.get() > 0.01 ? 1 : 0 }));
+  return (
+    <Animated.View aria-hidden style={visibility}>
+      <Touchable label={t('common.delete')} onPress={onPress} style={styles.deleteButton}>
+        <Icon name="trash-outline" size={18} color="inverseText" />
+        <Text variant="strong" color="inverseText">
+          {t('common.delete')}
+        </Text>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
 type SwipeToDeleteProps = { label: string; onDelete(): void; children: ReactNode };
 
-/** A row that reveals Delete when swiped left. Screen readers get Delete as an action. */
+/** A row that reveals Delete when swiped left. Screen readers get Delete as an action instead. */
 export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const deleteLabel = t('common.delete');
-
-  function renderDeleteButton() {
-    return (
-      <Touchable label={`${deleteLabel}: ${label}`} onPress={onDelete} style={styles.deleteButton}>
-        <Icon name="trash-outline" size={18} color="inverseText" />
-        <Text variant="strong" color="inverseText">
-          {deleteLabel}
-        </Text>
-      </Touchable>
-    );
-  }
-
+  const renderDeleteButton = (progress: SharedValue<number>) => (
+    <DeleteButton progress={progress} onPress={onDelete} />
+  );
   return (
     <ReanimatedSwipeable
       renderRightActions={renderDeleteButton}
@@ -36,7 +45,7 @@ export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps)
       <View
         accessible
         aria-label={label}
-        accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
+        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={onDelete}
         style={styles.row}
       >
@@ -49,6 +58,7 @@ export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps)
 const useStyles = createStyleHook(palette => ({
   row: { backgroundColor: palette.card },
   deleteButton: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -19,7 +19,7 @@ export const itemDetail = {
   addedOn: 'Added',
   makeShareCard: 'Make share card',
   archive: 'Archive',
-  archiveDetail: 'Sold, given away or worn out? Keep its history.',
+  archiveDetail: 'Parted with it? Keep its history.',
   archivedToast: '{{name}} archived',
   archivedToastDetail: 'Find it under Archived in your wardrobe',
   restore: 'Restore to wardrobe',

@@ -14,7 +14,7 @@ export const onboarding = {
     },
     logging: {
       title: 'One tap, and the cost comes down',
-      body: 'Log a single piece or a whole outfit. Try it here.',
+      body: 'Log a single piece or a whole outfit. Have a go with these boots.',
     },
     start: {
       title: 'Start with one thing you love',

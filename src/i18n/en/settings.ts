@@ -9,7 +9,7 @@ export const settings = {
   appearances: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
   haptics: 'Haptics',
   exportCsv: 'Export as CSV',
-  exportCsvDetail: 'Items, wears and outfits, for any spreadsheet',
+  exportCsvDetail: 'Opens in any spreadsheet',
   deleteAll: 'Delete all data',
   deleteAllTitle: 'Delete all data?',
   deleteAllMessage:

@@ -25,7 +25,7 @@ const WORDS_BY_SHAPE: Record<GarmentShape, string> = {
   skirt: 'skirt',
   sneaker: 'sneaker sneakers trainer trainers shoe shoes',
   sunglasses: 'sunglasses glasses',
-  sweater: 'sweater jumper knit cardigan hoodie sweatshirt pullover',
+  sweater: 'sweater jumper knit cardigan hoodie sweatshirt pullover turtleneck fleece',
   tank: 'tank vest cami camisole',
   tee: 'tee tshirt',
   trousers: 'trousers jeans pants chinos leggings joggers',

@@ -9,7 +9,7 @@ export function LaunchScreen() {
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={useStyles().screen}>
       <StatusBar barStyle="light-content" />
-      <HangerMark size={144} />
+      <HangerMark size={154} />
     </View>
   );
 }
@@ -19,6 +19,7 @@ const useStyles = createStyleHook(palette => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingTop: 6,
     backgroundColor: palette.brand,
   },
 }));
