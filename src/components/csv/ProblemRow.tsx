@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/settings/useFormatters';
 import { hasPriceProblem } from '../../modules/csv/importPlan';
 import type { PlannedRow } from '../../modules/csv/importPlan';
+import { truncateText } from '../../modules/csv/importRow';
 import { MAX_ITEM_LENGTHS, MAX_PRIOR_WEAR_COUNT } from '../../modules/items/item';
 import { MAX_PRICE_MINOR } from '../../modules/money/price';
-import { SPACING } from '../../theme/metrics';
 import { Badge } from '../ui/Badge';
+import { LIST_ROW_STYLE } from '../ui/ListRow';
 import { PillButton } from '../ui/PillButton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -15,7 +16,8 @@ import { PriceText } from './PriceText';
 const MAX_QUOTED_LENGTH = 40;
 
 function abbreviateValue(value: string): string {
-  return value.length > MAX_QUOTED_LENGTH ? `${value.slice(0, MAX_QUOTED_LENGTH)}…` : value;
+  const start = truncateText(value, MAX_QUOTED_LENGTH);
+  return start === value ? value : `${start}…`;
 }
 
 type ProblemRowProps = { row: PlannedRow; onEditPrice(): void };
@@ -40,44 +42,38 @@ export function ProblemRow({ row, onEditPrice }: ProblemRowProps) {
   }
 
   return (
-    <Column gap="sm" style={styles.row}>
-      <Column accessible gap="xs">
-        <Row>
-          <Column isFlexible>
-            <Text variant="smallLabel" color="mutedText">
-              {t('csv.row.number', { rowNumber })}
-            </Text>
-            <Text variant="strong" numberOfLines={2}>
-              {name}
-            </Text>
-          </Column>
-          <Column>
-            {row.status === 'ready' ? (
-              <PriceText priceMinor={row.item.priceMinor} />
-            ) : (
-              <Badge label={t('csv.row.leftOut')} />
-            )}
-          </Column>
+    <Row style={LIST_ROW_STYLE}>
+      <Column accessible isFlexible gap="xs">
+        <Row style={styles.status}>
+          <Text variant="smallLabel" color="mutedText">
+            {t('csv.row.number', { rowNumber })}
+          </Text>
+          {status !== 'ready' && <Badge label={t('csv.row.leftOut')} />}
         </Row>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
         {messages.map(message => (
           <Text key={message} variant="caption" color="mutedText">
             {message}
           </Text>
         ))}
       </Column>
-      {hasPriceProblem(row) && (
-        <Row>
+      <Column gap="xs" style={styles.trailing}>
+        {row.status === 'ready' && <PriceText priceMinor={row.item.priceMinor} />}
+        {hasPriceProblem(row) && (
           <PillButton
             text={action}
             label={t('csv.prices.actionLabel', { action, name, rowNumber })}
             onPress={onEditPrice}
           />
-        </Row>
-      )}
-    </Column>
+        )}
+      </Column>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  status: { flexWrap: 'wrap' },
+  trailing: { alignItems: 'flex-end', maxWidth: '45%' },
 });

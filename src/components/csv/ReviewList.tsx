@@ -14,7 +14,6 @@ import { MessageCard } from '../ui/MessageCard';
 import { ScreenList } from '../ui/ScreenList';
 import { SectionTitle } from '../ui/SectionTitle';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Column } from '../ui/Stack';
 import { ChoiceRow } from './ChoiceRow';
 import { ColumnList } from './ColumnList';
 import { ImportQuestions } from './ImportQuestions';
@@ -78,7 +77,7 @@ export function ReviewList({ table, review }: { table: Table; review: ImportRevi
   }
 
   const header = (
-    <Column gap="md" style={styles.spaced}>
+    <>
       <ImportSummary plan={plan} totalRowNumbers={draft.totalRowNumbers} />
       <SegmentedControl
         options={TABS.map(value => ({ value, label: t(`csv.review.tabs.${value}`) }))}
@@ -103,7 +102,7 @@ export function ReviewList({ table, review }: { table: Table; review: ImportRevi
       {tab === 'columns' && (
         <ColumnList table={table} columns={review.options.columns} onChange={review.setColumn} />
       )}
-    </Column>
+    </>
   );
 
   return (

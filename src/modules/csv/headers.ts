@@ -35,7 +35,7 @@ const HEADER_NAMES: Record<ImportField, string> = {
   archived: 'archived, is archived, retired?',
 };
 
-export type HeaderMatch = {
+type HeaderMatch = {
   field: ImportField;
   /** Lower is better. */
   rank: number;

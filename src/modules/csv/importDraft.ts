@@ -18,7 +18,7 @@ export type DraftOptions = {
 };
 
 /** An ambiguous date from the file, with its reading in each order. */
-export type DateQuestion = { value: string; days: Record<DateOrder, Day> };
+type DateQuestion = { value: string; days: Record<DateOrder, Day> };
 
 /** A table read with one set of options, before the user's decisions apply. */
 export type ImportDraft = {

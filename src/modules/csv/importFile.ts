@@ -5,7 +5,7 @@ import type { Table, TableError } from './table';
 
 export const MAX_CSV_MEGABYTES = 5;
 
-export type ParsedImportFile =
+type ParsedImportFile =
   | { table: Table; columns: ColumnMapping; error: null }
   | { table: null; columns: null; error: TableError };
 

@@ -33,8 +33,8 @@ const PROBLEM_FIELDS = {
   archivedInvalid: 'archived',
 } as const satisfies Record<string, ImportField>;
 
-export type ProblemCause = keyof typeof PROBLEM_FIELDS;
-export type RowProblem = { cause: ProblemCause; field: ImportField; value: string };
+type ProblemCause = keyof typeof PROBLEM_FIELDS;
+type RowProblem = { cause: ProblemCause; field: ImportField; value: string };
 
 export type ImportItem = Omit<ItemFields, 'priceMinor'> & {
   priceMinor: number | null;
@@ -50,7 +50,7 @@ export type ImportRow = {
   problems: RowProblem[];
 };
 
-export type RowContext = {
+type RowContext = {
   columns: ColumnMapping;
   today: Day;
   datesByValue: ReadonlyMap<string, DateCell>;
@@ -74,7 +74,8 @@ function getDay(date: DateCell, dateOrder: DateOrder): Day | null {
   return date.kind === 'exact' ? date.day : null;
 }
 
-function truncateText(text: string, maxLength: number): string {
+/** `maxLength` counts code points. */
+export function truncateText(text: string, maxLength: number): string {
   return text.length > maxLength ? Array.from(text).slice(0, maxLength).join('') : text;
 }
 

@@ -3,8 +3,8 @@ import { toAsciiDigits } from '../text/text';
 
 export type DecimalMark = '.' | ',';
 
-export type NumberCell = {
-  /** Plain decimal text for the item form's parsers, or the original text if it is not a number. */
+type NumberCell = {
+  /** Plain decimal text for the item form's parsers, or text that they reject. */
   text: string;
   /** True for `1,249` read as 1249 in a column that does not show its decimal mark. */
   isAmbiguous: boolean;
@@ -15,6 +15,8 @@ const CURRENCY_NAMES = new Set([
   ...['euro', 'euros', 'dollars', 'pounds', 'fr', 'sfr', '円', '元', '원'],
 ]);
 
+/** A longer cell is not a number. The bound keeps pattern matching linear in the file's size. */
+const MAX_CELL_LENGTH = 60;
 const PLAIN_INTEGER = /^\d*$/;
 const ZERO_WORDS = /^(free|gift|gifted|gift\/free|never)$/i;
 const PLACEHOLDER = /^[-–—]$/;
@@ -66,7 +68,8 @@ function splitNumber(number: string) {
 /** Returns the decimal mark of the first of `cells` that shows one beyond doubt. */
 export function detectDecimalMark(cells: readonly string[]): DecimalMark | null {
   for (const cell of cells) {
-    const number = PLAIN_INTEGER.test(cell) ? null : extractNumber(cell);
+    const number =
+      cell.length > MAX_CELL_LENGTH || PLAIN_INTEGER.test(cell) ? null : extractNumber(cell);
     const mark = number && splitNumber(number)?.mark;
     if (mark === '.' || mark === ',') {
       return mark;
@@ -77,6 +80,9 @@ export function detectDecimalMark(cells: readonly string[]): DecimalMark | null 
 
 /** Removes units, group separators and trailing decimal zeros from a price or a count. */
 export function readNumberCell(cell: string, decimalMark: DecimalMark | null): NumberCell {
+  if (cell.length > MAX_CELL_LENGTH) {
+    return { text: 'NaN', isAmbiguous: false };
+  }
   if (PLAIN_INTEGER.test(cell)) {
     return { text: cell, isAmbiguous: false };
   }
@@ -93,7 +99,7 @@ export function readNumberCell(cell: string, decimalMark: DecimalMark | null): N
     // All three decimals stay, so that the form's parsers reject the value.
     return { text: number, isAmbiguous: false };
   }
-  const decimals = parts.decimals.replace(/0{1,20}$/, '');
+  const decimals = parts.decimals.replace(/0+$/, '');
   return {
     text: `${parts.units || '0'}${decimals && '.'}${decimals}`,
     isAmbiguous: ambiguousMark !== undefined && decimalMark === null,

@@ -19,7 +19,7 @@ export type TableError =
   | { kind: 'tooManyRows'; maxRowCount: number }
   | { kind: 'unclosedQuote'; rowNumber: number };
 
-export type ParsedTable = { table: Table; error: null } | { table: null; error: TableError };
+type ParsedTable = { table: Table; error: null } | { table: null; error: TableError };
 
 type Header = { delimiter: string; rowNumber: number; cells: string[]; fieldCount: number };
 

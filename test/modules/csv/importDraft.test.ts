@@ -32,6 +32,7 @@ describe('prices', () => {
     ['about 20', 'priceInvalid'],
     ['10-15', 'priceInvalid'],
     ['2k', 'priceInvalid'],
+    [`1${' '.repeat(60)}2`, 'priceInvalid'],
     ['50p', 'priceInvalid'],
     ['12 50', 'priceInvalid'],
     ['(12.00)', 'priceInvalid'],
