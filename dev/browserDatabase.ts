@@ -12,6 +12,13 @@ import { createSqlJsDb } from './sqlJsDb';
 const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|VACUUM)\b/;
 const SAVE_DELAY_MS = 300;
 
+function exportDatabase(engine: Database): Uint8Array {
+  const bytes = engine.export();
+  // `export` reopens the connection, which resets its pragmas.
+  engine.run('PRAGMA foreign_keys = ON');
+  return bytes;
+}
+
 /** Copies the database to IndexedDB shortly after each write, off the path of the tap. */
 function createPersistentDb(engine: Database, storageKey: string): Db {
   let isDirty = false;
@@ -19,10 +26,7 @@ function createPersistentDb(engine: Database, storageKey: string): Db {
 
   function save() {
     isDirty = false;
-    const bytes = engine.export();
-    // `export` reopens the connection, which resets its pragmas.
-    engine.run('PRAGMA foreign_keys = ON');
-    set(storageKey, bytes);
+    set(storageKey, exportDatabase(engine));
   }
 
   return createSqlJsDb(engine, {
@@ -38,7 +42,10 @@ function createPersistentDb(engine: Database, storageKey: string): Db {
   });
 }
 
-/** sql.js, saved in IndexedDB. Each `requestedSample` has its own database, filled on first use. */
+/**
+ * sql.js, saved in IndexedDB. Each `requestedSample` has its own database, filled on first use.
+ * The URL parameter `seed` selects the sample's seed, and `transient` discards every change.
+ */
 export function createBrowserDatabase(requestedSample: string | null): DatabaseService {
   const sampleName = SAMPLE_NAMES.find(name => name === requestedSample);
   if (requestedSample !== null && !sampleName) {
@@ -46,18 +53,29 @@ export function createBrowserDatabase(requestedSample: string | null): DatabaseS
       `Unknown sample "${requestedSample}"; expected one of ${SAMPLE_NAMES.join(', ')}.`,
     );
   }
-  const storageKey = sampleName ? `wearworth-${sampleName}` : 'wearworth';
+  const urlParameters = new URLSearchParams(location.search);
+  const seedText = urlParameters.get('seed');
+  if (seedText !== null && !/^\d+$/.test(seedText)) {
+    throw new Error(`seed is "${seedText}"; expected a non-negative integer.`);
+  }
+  const seed = seedText === null ? undefined : Number(seedText);
+  const storageKey = ['wearworth', sampleName, seedText].filter(Boolean).join('-');
   let db: Db | undefined;
 
   async function loadDb(): Promise<Db> {
+    const startTime = performance.now();
     const sqlJs = await initSqlJs({ locateFile: () => '/sql-wasm.wasm' });
     const bytes = await get<Uint8Array>(storageKey);
-    const loadedDb = createPersistentDb(new sqlJs.Database(bytes), storageKey);
+    const engine = new sqlJs.Database(bytes);
+    const transientDb = createSqlJsDb(engine);
     if (sampleName && !bytes) {
-      await prepareDatabase(loadedDb);
-      await restoreSnapshot(loadedDb, createSample(sampleName, toDay(new Date())));
+      await prepareDatabase(transientDb);
+      await restoreSnapshot(transientDb, createSample(sampleName, toDay(new Date()), seed));
+      await set(storageKey, exportDatabase(engine));
     }
-    return loadedDb;
+    // The benchmark subtracts this entry from the launch time.
+    performance.measure('database-load', { start: startTime });
+    return urlParameters.has('transient') ? transientDb : createPersistentDb(engine, storageKey);
   }
 
   return {
