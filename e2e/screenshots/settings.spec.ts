@@ -42,8 +42,11 @@ defineScene('CSV', async ({ open, tap, upload, scrollBy, capture }) => {
   await capture('csv-refused');
   await upload('Choose another file', createFile('wardrobe.csv', SPREADSHEET));
   await capture('csv-review');
-  await scrollBy(700);
-  await capture('csv-review-middle');
+  await tap('Items');
+  await capture('csv-review-items');
+  await tap('Columns');
+  await capture('csv-review-columns');
+  await tap('To check');
   await scrollBy(3000);
-  await capture('csv-review-end');
+  await capture('csv-review-problems');
 });

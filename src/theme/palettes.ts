@@ -51,7 +51,7 @@ function createPalette(tokens: typeof LIGHT_TOKENS) {
     accentFill: mixColors(tokens.card, tokens.accent, FILL_OPACITY),
     accentBorder: mixColors(tokens.card, tokens.accent, BORDER_OPACITY),
     successFill: mixColors(tokens.card, tokens.success, FILL_OPACITY),
-    highlightFill: mixColors(tokens.card, DARK_TOKENS.success, FILL_OPACITY),
+    highlightFill: mixColors(tokens.card, '#22A55B', 0.1),
     successBorder: mixColors(tokens.card, tokens.success, BORDER_OPACITY),
     chartBar: mixColors(tokens.card, tokens.accent, 0.45),
     brand: LIGHT_TOKENS.primary,

@@ -7,13 +7,13 @@ import type { ItemSummary } from '../../modules/items/item';
 import { validateOutfitItems } from '../../modules/outfits/outfit';
 import type { WearEntry } from '../../modules/wears/wear';
 import { showDialog } from '../../store/dialogStore';
-import { SPACING } from '../../theme/metrics';
+import { MIN_TARGET_SIZE, SPACING } from '../../theme/metrics';
 import { ItemLineContent, useItemLineText } from '../items/ItemLine';
 import { Button } from '../ui/Button';
 import { CardSegment } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { LIST_ROW_STYLE } from '../ui/ListRow';
-import { Column } from '../ui/Stack';
+import { Row, SpreadRow } from '../ui/Stack';
 import { SwipeToDelete } from '../ui/SwipeToDelete';
 import { Text } from '../ui/Text';
 
@@ -65,23 +65,24 @@ function GroupHeading({ group, groupItems }: Pick<DayRow, 'group' | 'groupItems'
   const { t } = useTranslation();
   const { outfitName, wears } = group;
   return (
-    <View style={[LIST_ROW_STYLE, styles.heading]}>
-      <Icon
-        name={outfitName === null ? 'shirt-outline' : 'layers-outline'}
-        size={18}
-        color="mutedText"
-      />
-      <Column isFlexible>
+    <SpreadRow style={styles.heading}>
+      <Row style={styles.title}>
+        <Icon
+          name={outfitName === null ? 'shirt-outline' : 'layers-outline'}
+          size={18}
+          color="mutedText"
+        />
+
         <Text role="heading" variant="label" color="mutedText" numberOfLines={2}>
           {outfitName ?? t('calendar.looseItems')}
         </Text>
-      </Column>
+      </Row>
       {outfitName === null ? (
         <SaveAsOutfitButton items={groupItems} />
       ) : (
         <RemoveOutfitButton name={outfitName} wears={wears} />
       )}
-    </View>
+    </SpreadRow>
   );
 }
 
@@ -109,6 +110,7 @@ export function DayWearRow({ id, item, index, group, groupItems }: DayRow) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.sm, minHeight: 44, paddingVertical: 0, paddingRight: SPACING.xs },
+  heading: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  title: { maxWidth: '100%', minHeight: MIN_TARGET_SIZE },
   lastRow: { marginBottom: SPACING.md },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useItemLabels } from '../../hooks/items/useItemLabels';
 import { useFormatters } from '../../hooks/settings/useFormatters';
 import { useIsCompact } from '../../hooks/shared/useIsCompact';
@@ -12,6 +11,7 @@ import type { ItemSummary } from '../../modules/items/item';
 import { joinDetails } from '../../modules/text/text';
 import { GarmentTile } from '../garments/GarmentTile';
 import { Badge } from '../ui/Badge';
+import { DetailLine } from '../ui/DetailLine';
 import { LIST_ROW_STYLE } from '../ui/ListRow';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -62,13 +62,7 @@ export function ItemLineContent({ item, caption, trailing }: ItemLineContentProp
         <Text variant="strong" numberOfLines={2}>
           {item.name}
         </Text>
-        <View style={styles.caption}>
-          {caption.map((part, index) => (
-            <Text key={index} variant="caption" color="mutedText" numberOfLines={2}>
-              {index < caption.length - 1 ? `${part} ·` : part}
-            </Text>
-          ))}
-        </View>
+        <DetailLine parts={caption} />
         {isArchived(item) && <Badge label={t('items.archived')} />}
         {isCompact && cost}
       </Column>
@@ -90,8 +84,4 @@ export const ItemLink = memo(function ItemLinkView({ item, detail }: ItemLinePro
       <ItemLineContent item={item} caption={caption} />
     </Touchable>
   );
-});
-
-const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
 });

@@ -11,6 +11,7 @@ import { GarmentCollage } from '../garments/GarmentCollage';
 import { CostLine } from '../items/CostLine';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import { DetailLine } from '../ui/DetailLine';
 import { IconButton } from '../ui/IconButton';
 import { InlineError } from '../ui/InlineError';
 import { PillButton } from '../ui/PillButton';
@@ -25,10 +26,10 @@ export function OutfitCard({ outfit, isWornToday }: { outfit: Outfit; isWornToda
   const { formatCostPerWear } = useItemLabels();
   const { dateError, logToday, logPickedDay } = useLogControls(outfit.currentMembers, outfit);
   const { name, costPerWear, unwornCount, isLoggable } = outfit;
-  const summary = joinDetails(
+  const summary = [
     t('items.count', { count: outfit.members.length }),
     t('outfits.logCount', { count: outfit.logCount }),
-  );
+  ];
   const unwornNote =
     costPerWear !== null && unwornCount > 0
       ? t('outfits.unwornCount', { count: unwornCount })
@@ -47,16 +48,14 @@ export function OutfitCard({ outfit, isWornToday }: { outfit: Outfit; isWornToda
       </Touchable>
       <Line gap="sm">
         <Touchable
-          label={joinDetails(name, summary, status)}
+          label={joinDetails(name, ...summary, status)}
           onPress={openOutfit}
           style={[styles.summary, !isCompact && styles.flexible]}
         >
           <Text variant="rowTitle" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" color="mutedText">
-            {summary}
-          </Text>
+          <DetailLine parts={summary} />
           {isLoggable ? (
             <CostLine costMinor={costPerWear} detail={unwornNote} />
           ) : (

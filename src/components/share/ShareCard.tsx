@@ -128,7 +128,7 @@ function createStyles(scale: number) {
     },
     fixed: { flexShrink: 0 },
     headline: { flexDirection: 'row', alignItems: 'baseline', gap: 5 * scale },
-    figure: { flexShrink: 0, letterSpacing: -1.5 * scale },
+    figure: { flexShrink: 0, letterSpacing: -0.8 * scale, fontVariant: ['proportional-nums'] },
     footer: { flexDirection: 'row', alignItems: 'center', gap: 5 * scale, marginTop: 14 * scale },
     footnote: { flex: 1, opacity: 0.9 },
   });

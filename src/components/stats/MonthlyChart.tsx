@@ -13,8 +13,8 @@ import type { TextProps } from '../ui/Text';
 const MAX_BAR_HEIGHT = 92;
 const BAR_WIDTH = 28;
 /** The space that the chart library leaves above its tallest bar. */
-const CHART_TOP_PADDING = 10;
-const VALUE_LABEL_HEIGHT = 24;
+const CHART_TOP_PADDING = 8;
+const VALUE_LABEL_HEIGHT = 26;
 
 function ColumnLabel({ style, ...props }: TextProps) {
   return (
@@ -64,6 +64,7 @@ function Bars({ values, maxValue, width }: { values: number[]; maxValue: number;
 export function MonthlyChart({ months }: { months: MonthlyWearCount[] }) {
   const { t } = useTranslation();
   const { formatCount, formatLongMonth, formatMonthName } = useFormatters();
+  const palette = usePalette();
   const [width, setWidth] = useState(0);
   const title = t('stats.wearsPerMonth');
   const values = months.map(({ wearCount }) => wearCount);
@@ -77,13 +78,13 @@ export function MonthlyChart({ months }: { months: MonthlyWearCount[] }) {
     <Card accessible role="img" aria-label={[title, ...descriptions].join('. ')}>
       <Text variant="rowTitle">{title}</Text>
       <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-        <View style={[styles.columns, styles.plot]}>
+        <View style={[styles.columns, styles.plot, { borderColor: palette.border }]}>
           {width > 0 && <Bars values={values} maxValue={maxValue} width={width} />}
           {months.map(({ month, wearCount }) => (
             <ColumnLabel
               key={month}
               variant="label"
-              style={{ marginBottom: (wearCount / maxValue) * MAX_BAR_HEIGHT + 4 }}
+              style={{ marginBottom: (wearCount / maxValue) * MAX_BAR_HEIGHT + 6 }}
             >
               {formatCount(wearCount)}
             </ColumnLabel>
@@ -102,7 +103,12 @@ export function MonthlyChart({ months }: { months: MonthlyWearCount[] }) {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: VALUE_LABEL_HEIGHT + MAX_BAR_HEIGHT + 2, marginBottom: 2, overflow: 'hidden' },
+  plot: {
+    height: VALUE_LABEL_HEIGHT + MAX_BAR_HEIGHT + 2,
+    marginBottom: 6,
+    borderBottomWidth: 1,
+    overflow: 'hidden',
+  },
   bars: { position: 'absolute', top: VALUE_LABEL_HEIGHT - CHART_TOP_PADDING, right: 0 },
   columns: { flexDirection: 'row', alignItems: 'flex-end' },
   column: { flex: 1 },

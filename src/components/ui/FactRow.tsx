@@ -1,20 +1,25 @@
-import { View } from 'react-native';
-import { useIsCompact } from '../../hooks/shared/useIsCompact';
-import { SPACING } from '../../theme/metrics';
+import { useWindowDimensions, View } from 'react-native';
+import { SCREEN_GUTTER, SPACING } from '../../theme/metrics';
 import type { ColorName } from '../../theme/palettes';
 import { createStyleHook } from '../../theme/theme';
 import { Text } from './Text';
 
 export type Fact = { label: string; value: string; color?: ColorName };
 
-/** The most value characters that fit side by side on a 320-point screen. */
-const MAX_INLINE_CHARACTER_COUNT = 19;
+const CARD_INSET = 2 * (SCREEN_GUTTER + SPACING.lg + 1);
+const DIVIDER_WIDTH = 15;
+
+/** Uses the average character widths of the label and value variants. */
+function estimateWidth({ label, value }: Fact): number {
+  return Math.max(label.length * 6.5, value.length * 11);
+}
 
 /** A few labelled figures under a rule: side by side, or one to a line when they are long. */
 export function FactRow({ facts }: { facts: Fact[] }) {
   const styles = useStyles();
-  const characterCount = facts.reduce((sum, fact) => sum + fact.value.length, 0);
-  const isStacked = useIsCompact() || characterCount > MAX_INLINE_CHARACTER_COUNT;
+  const { width, fontScale } = useWindowDimensions();
+  const textWidth = facts.reduce((sum, fact) => sum + estimateWidth(fact) * fontScale, 0);
+  const isStacked = textWidth + (facts.length - 1) * DIVIDER_WIDTH > width - CARD_INSET;
   return (
     <View style={[styles.facts, !isStacked && styles.inlineFacts]}>
       {facts.map(({ label, value, color }, index) => (

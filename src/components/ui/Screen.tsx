@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BOTTOM_BAR_CLEARANCE, CONTENT_COLUMN, SCREEN_GUTTER, SPACING } from '../../theme/metrics';
@@ -22,8 +22,10 @@ export function Screen({ header, footer, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
-      <View style={styles.upperCircle} />
-      <View style={styles.lowerCircle} />
+      <View style={styles.backdrop}>
+        <View style={styles.upperCircle} />
+        <View style={styles.lowerCircle} />
+      </View>
       <KeyboardAvoidingView
         behavior="padding"
         // The keyboard covers the bottom inset, which the footer already pads.
@@ -59,7 +61,8 @@ export function useScreenContentStyle(): ViewStyle {
 }
 
 const useStyles = createStyleHook(palette => ({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: palette.background },
+  screen: { flex: 1, backgroundColor: palette.background },
+  backdrop: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   upperCircle: {
     position: 'absolute',
     top: -120,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
@@ -13,10 +13,12 @@ import { Touchable } from './Touchable';
 function DeleteButton({ progress, onPress }: { progress: SharedValue<number>; onPress(): void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  // A closed row would let the red show along its edges at fractional pixel densities.
-  const visibility = useAnimatedStyle(() => ({ opacity: progress.get() > 0.01 ? 1 : 0 }));
+  const slideStyle = useAnimatedStyle(() => ({
+    opacity: progress.get() > 0 ? 1 : 0,
+    transform: [{ translateX: `${(1 - progress.get()) * 100}%` }],
+  }));
   return (
-    <Animated.View aria-hidden style={visibility}>
+    <Animated.View aria-hidden style={slideStyle}>
       <Touchable label={t('common.delete')} onPress={onPress} style={styles.deleteButton}>
         <Icon name="trash-outline" size={18} color="inverseText" />
         <Text variant="strong" color="inverseText">
@@ -37,26 +39,27 @@ export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps)
     <DeleteButton progress={progress} onPress={onDelete} />
   );
   return (
-    <ReanimatedSwipeable
-      renderRightActions={renderDeleteButton}
-      rightThreshold={40}
-      overshootRight={false}
+    <View
+      accessible
+      aria-label={label}
+      accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+      onAccessibilityAction={onDelete}
     >
-      <View
-        accessible
-        aria-label={label}
-        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-        onAccessibilityAction={onDelete}
-        style={styles.row}
-      >
-        {children}
-      </View>
-    </ReanimatedSwipeable>
+      {children}
+      {/* An empty layer takes the swipe, so that the row stays readable beside Delete. */}
+      <ReanimatedSwipeable
+        renderRightActions={renderDeleteButton}
+        rightThreshold={40}
+        overshootRight={false}
+        containerStyle={StyleSheet.absoluteFill}
+        childrenContainerStyle={styles.swipeArea}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyleHook(palette => ({
-  row: { backgroundColor: palette.card },
+  swipeArea: { flex: 1 },
   deleteButton: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -33,6 +33,6 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
 
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,
-  base: { flexShrink: 1, textAlign: 'left' },
+  base: { flexShrink: 1, maxWidth: '100%', textAlign: 'left' },
   centered: { textAlign: 'center' },
 });

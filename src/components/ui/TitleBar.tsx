@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -14,9 +15,14 @@ type TitleBarProps = {
   children?: ReactNode;
 };
 
+/** A longer title is set smaller when it shares the bar with buttons. */
+const MAX_SHORT_TITLE_LENGTH = 15;
+
 export function TitleBar({ title, subtitle, variant = 'detail', children }: TitleBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const screenTitleVariant =
+    children && title.length > MAX_SHORT_TITLE_LENGTH ? 'rowTitle' : 'header';
   return (
     <Row gap="sm">
       {variant === 'detail' && (
@@ -26,11 +32,21 @@ export function TitleBar({ title, subtitle, variant = 'detail', children }: Titl
         <IconButton icon="close" label={t('common.cancel')} onPress={navigation.goBack} />
       )}
       <Column isFlexible>
-        <Text role="heading" variant={variant === 'tab' ? 'title' : 'header'} numberOfLines={2}>
+        <Text
+          role="heading"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          variant={variant === 'tab' ? 'title' : screenTitleVariant}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
-          <Text variant="smallBody" color="mutedText" numberOfLines={2}>
+          <Text
+            variant="smallBody"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            color="mutedText"
+            numberOfLines={2}
+          >
             {subtitle}
           </Text>
         ) : (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useItemLabels } from '../../hooks/items/useItemLabels';
 import { useIsCompact } from '../../hooks/shared/useIsCompact';
+import { useIsNarrow } from '../../hooks/shared/useIsNarrow';
 import { getItemColour } from '../../modules/items/colours';
 import { getCostPerWear } from '../../modules/items/costPerWear';
 import { isArchived, isFree } from '../../modules/items/item';
@@ -14,6 +15,7 @@ import { GarmentTile } from '../garments/GarmentTile';
 import { CostLine } from '../items/CostLine';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import { DetailLine } from '../ui/DetailLine';
 import { PillButton } from '../ui/PillButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -34,36 +36,35 @@ export const ItemRow = memo(function ItemRowView({
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const { formatCostPerWear } = useItemLabels();
   const { name } = item;
   const costMinor = getCostPerWear(item);
-  const description = joinDetails(item.brand, t(`items.categories.${item.category}`));
+  const description = [item.brand, t(`items.categories.${item.category}`)].filter(Boolean);
   const wearCountLabel = t('wears.count', { count: item.wearCount });
   const freeLabel = isFree(item) && t('items.free');
 
   return (
-    <Card style={[styles.card, !isCompact && styles.inlineCard]}>
+    <Card style={[styles.card, isNarrow && styles.narrowCard, !isCompact && styles.inlineCard]}>
       <Touchable
         label={joinDetails(
           name,
-          description,
+          ...description,
           formatCostPerWear(costMinor),
           wearCountLabel,
           freeLabel,
         )}
         onPress={() => onOpen(item)}
-        style={[styles.summary, !isCompact && styles.flexible]}
+        style={[styles.summary, isNarrow && styles.narrowSummary, !isCompact && styles.flexible]}
       >
-        <GarmentTile item={item} size={56} />
+        <GarmentTile item={item} size={isNarrow ? 44 : 56} />
         <View style={[styles.text, styles.flexible]}>
           <Text variant="rowTitle" numberOfLines={2}>
             {name}
           </Text>
           <View style={styles.description}>
             <View style={[styles.colourDot, { backgroundColor: getItemColour(item) }]} />
-            <Text variant="caption" color="mutedText" numberOfLines={2}>
-              {description}
-            </Text>
+            <DetailLine parts={description} maxLineCount={1} />
           </View>
           <CostLine costMinor={costMinor} detail={wearCountLabel} />
           {freeLabel && <Badge label={freeLabel} />}
@@ -89,6 +90,8 @@ export const ItemRow = memo(function ItemRowView({
 
 const useStyles = createStyleHook(palette => ({
   card: { gap: SPACING.sm, padding: SPACING.md, marginBottom: 10 },
+  narrowCard: { gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+  narrowSummary: { gap: SPACING.sm },
   inlineCard: { flexDirection: 'row', alignItems: 'center' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   flexible: { flex: 1 },

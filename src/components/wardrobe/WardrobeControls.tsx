@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsCompact } from '../../hooks/shared/useIsCompact';
+import { useIsNarrow } from '../../hooks/shared/useIsNarrow';
 import { CATEGORIES } from '../../modules/items/item';
 import { SORT_ORDERS } from '../../modules/items/itemList';
 import { joinDetails } from '../../modules/text/text';
@@ -31,6 +32,8 @@ function SortButton() {
   const boxStyle = useFieldBoxStyle();
   const sortOrder = useWardrobeViewStore(state => state.sortOrder);
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useIsNarrow();
+  const isCompact = useIsCompact();
   const text = t(`wardrobe.shortSortOrders.${sortOrder}`);
   return (
     <>
@@ -40,7 +43,7 @@ function SortButton() {
         style={boxStyle}
       >
         <Icon name="swap-vertical" size={17} />
-        <Text variant="label">{text}</Text>
+        {(isCompact || !isNarrow) && <Text variant="label">{text}</Text>}
       </Touchable>
       {isOpen && (
         <OptionSheet

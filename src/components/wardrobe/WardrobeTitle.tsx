@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -31,9 +32,9 @@ export const WardrobeTitle = memo(function WardrobeTitleView({
       onPress={() => navigation.navigate('LogDay', { day: clock.getToday() })}
       style={styles.subtitle}
     >
-      <Text variant="smallBody" color="mutedText">
+      <Text maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} variant="smallBody" color="mutedText">
         {countLabel} ·{' '}
-        <Text variant="label" color="accent">
+        <Text maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} variant="label" color="accent">
           {todayLabel}
         </Text>
       </Text>

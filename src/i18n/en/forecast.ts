@@ -17,6 +17,6 @@ export const forecast = {
   increase: 'More wears a year',
   ownedItems: '{{category}} you already love',
   ownedOtherItems: 'Other things you already love',
-  noOwnedItems: 'Nothing in {{category}} yet. This would be the first.',
+  noOwnedItems: 'This would be your first in {{category}}.',
   bought: 'I bought it: add to wardrobe',
 } as const;
