@@ -1,4 +1,7 @@
 import initSqlJs from 'sql.js';
+import { installConsoleGuard } from './consoleGuard';
+
+installConsoleGuard();
 
 // sql.js captures TextDecoder when it starts, so it must start before the deletions below.
 const sqlJsStartup = initSqlJs();
