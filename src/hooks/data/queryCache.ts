@@ -31,15 +31,16 @@ export function createQueryClient(logError: (error: unknown) => void): QueryClie
 /** Replaces only the given entries, so that the rows of other items do not render again. */
 async function refreshItems(queryClient: QueryClient, db: Db, itemIds: readonly string[]) {
   const summaries = await findItemSummaries(db, itemIds);
-  queryClient.setQueryData<ItemsById>(QUERY_KEYS.items, cachedItems => {
-    if (cachedItems === undefined) {
-      return undefined;
-    }
-    const itemsById = new Map(cachedItems);
-    itemIds.forEach(itemId => itemsById.delete(itemId));
-    summaries.forEach(summary => itemsById.set(summary.id, summary));
-    return itemsById;
-  });
+  const state = queryClient.getQueryState<ItemsById>(QUERY_KEYS.items);
+  // Setting the data would mark the other entries as fresh, although they missed an earlier write.
+  if (state?.data === undefined || state.isInvalidated) {
+    await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.items });
+    return;
+  }
+  const itemsById = new Map(state.data);
+  itemIds.forEach(itemId => itemsById.delete(itemId));
+  summaries.forEach(summary => itemsById.set(summary.id, summary));
+  queryClient.setQueryData<ItemsById>(QUERY_KEYS.items, itemsById);
 }
 
 /** Never rejects: a failed read puts its query in the error state. */
