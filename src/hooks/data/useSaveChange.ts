@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Db } from '../../db/db';
 import { useServices } from '../../services/ServicesContext';
 import { recordDatabaseError } from '../../store/databaseHealthStore';
-import { showErrorToast } from '../../store/toastStore';
+import { showToast } from '../../store/toastStore';
 import { refreshQueries } from './queryCache';
 import type { ChangeScope } from './queryCache';
 import { useConnection } from './useConnection';
@@ -14,6 +14,8 @@ type Change<Result> = {
   scope: ChangeScope | ((result: Result) => ChangeScope);
   /** Runs after the commit and before the screens receive the new data. */
   onCommit?(result: Result): void;
+  /** For a write that Undo started: the failure toast offers Undo again, and calls this. */
+  retryUndo?(): void;
 };
 
 /**
@@ -27,7 +29,7 @@ export function useSaveChange() {
   const getDb = useConnection();
 
   return useCallback(
-    async <Result>({ write, scope, onCommit }: Change<Result>) => {
+    async <Result>({ write, scope, onCommit, retryUndo }: Change<Result>) => {
       let db: Db;
       let result: Result;
       try {
@@ -36,7 +38,7 @@ export function useSaveChange() {
       } catch (error) {
         logError(error);
         recordDatabaseError(error);
-        showErrorToast(t('common.saveFailed'));
+        showToast({ message: t('common.saveFailed'), isError: true, onUndo: retryUndo });
         return null;
       }
       onCommit?.(result);

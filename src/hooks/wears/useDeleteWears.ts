@@ -9,9 +9,11 @@ export function useDeleteWears() {
   const { t } = useTranslation();
   const saveChange = useSaveChange();
   return useCallback(
-    async (wearIds: readonly string[], itemIds: readonly string[]) => {
+    async (wearIds: readonly string[], itemIds: readonly string[], retryUndo?: () => void) => {
       // The toast follows the refresh: replacing an Undo toast lets the wardrobe sort again.
-      if (await saveChange({ write: db => deleteWears(db, wearIds), scope: { itemIds } })) {
+      if (
+        await saveChange({ write: db => deleteWears(db, wearIds), scope: { itemIds }, retryUndo })
+      ) {
         showToast({ message: t('wears.removed', { count: wearIds.length }) });
       }
     },

@@ -43,17 +43,17 @@ export function useLogWears(): (options: LogOptions) => Promise<boolean> {
       const messages = createWearMessages(t, formatters, wornOn, today);
 
       function reportLogged({ wearIds, items: loggedItems }: LoggedWears) {
+        function undoWears() {
+          const itemIds = loggedItems.map(item => item.id);
+          return deleteWears(wearIds, itemIds, undoWears);
+        }
         if (hapticsOn) {
           services.haptics.playImpact();
         }
         showToast({
           ...messages.createLoggedToast(loggedItems, preset?.name),
           link: toastLink,
-          onUndo: () =>
-            deleteWears(
-              wearIds,
-              loggedItems.map(item => item.id),
-            ),
+          onUndo: undoWears,
         });
       }
 
