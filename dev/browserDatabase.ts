@@ -1,4 +1,4 @@
-import { del, get, set } from 'idb-keyval';
+import { del, delMany, get, keys, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import type { Database } from 'sql.js';
 import type { Db } from '../src/db/db';
@@ -60,6 +60,7 @@ export function createBrowserDatabase(requestedSample: string | null): DatabaseS
   }
   const seed = seedText === null ? undefined : Number(seedText);
   const storageKey = ['wearworth', sampleName, seedText].filter(Boolean).join('-');
+  const quarantinePrefix = `${storageKey}-damaged-`;
   let db: Db | undefined;
 
   async function loadDb(): Promise<Db> {
@@ -84,9 +85,13 @@ export function createBrowserDatabase(requestedSample: string | null): DatabaseS
       return db;
     },
     async quarantine() {
-      await set(`${storageKey}-damaged-${Date.now()}`, await get(storageKey));
+      await set(`${quarantinePrefix}${Date.now()}`, await get(storageKey));
       await del(storageKey);
       db = undefined;
+    },
+    async deleteQuarantinedFiles() {
+      const storedKeys = await keys<string>();
+      await delMany(storedKeys.filter(key => key.startsWith(quarantinePrefix)));
     },
   };
 }

@@ -120,6 +120,10 @@ export function createBrowserServices(sampleName: string | null): Services {
     filePicker: fileInputPicker,
     viewCapture: canvasCapture,
     datePicker: { kind: 'inline', Control: DateInput },
+    setSystemAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
     logError: console.error,
   };
 }

@@ -5,7 +5,7 @@ import { MAX_OUTFIT_ITEM_COUNT } from '../../src/modules/outfits/outfit';
 import type { Random } from './random';
 import type { ItemTemplate, SampleOutfit, SnapshotBuilder } from './snapshotBuilder';
 
-export type SampleSize = { itemCount: number; wearCount: number; dayCount: number };
+type SampleSize = { itemCount: number; wearCount: number; dayCount: number };
 
 const ITEMS_PER_OUTFIT = 15;
 const BRANDS = ['Halden', 'Corvin', 'Plainfield', 'Solenne', 'Atelier Vérane', 'Quay Nine', null];

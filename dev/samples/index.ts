@@ -7,7 +7,7 @@ import { createSnapshotBuilder } from './snapshotBuilder';
 import type { SnapshotBuilder } from './snapshotBuilder';
 
 export const SAMPLE_NAMES = ['demo', 'typical', 'heavy', 'stress', 'extremes'] as const;
-export type SampleName = (typeof SAMPLE_NAMES)[number];
+type SampleName = (typeof SAMPLE_NAMES)[number];
 
 const POPULATORS: Record<SampleName, (builder: SnapshotBuilder) => void> = {
   demo: populateDemoSample,

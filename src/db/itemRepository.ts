@@ -22,7 +22,7 @@ export function findItemSummaries(
   ]);
 }
 
-export type NewItem = ItemFields & Partial<Pick<Item, 'archivedAt'>>;
+type NewItem = ItemFields & Partial<Pick<Item, 'archivedAt'>>;
 
 /** Inserts all of `newItems` or none, and returns their ids. */
 export async function insertItems(

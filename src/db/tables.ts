@@ -1,11 +1,11 @@
 import type { Snapshot } from '../modules/backup/snapshot';
 import type { ProgressListener, SqlExecutor, SqlValue } from './db';
 
-export type TableName = Exclude<keyof Snapshot, 'settings'>;
-export type TableRow<Name extends TableName> = Snapshot[Name][number];
+type TableName = Exclude<keyof Snapshot, 'settings'>;
+type TableRow<Name extends TableName> = Snapshot[Name][number];
 
 /** The columns of each record table. Parent tables precede the tables that reference them. */
-export const TABLE_COLUMNS: { [Name in TableName]: (keyof TableRow<Name> & string)[] } = {
+const TABLE_COLUMNS: { [Name in TableName]: (keyof TableRow<Name> & string)[] } = {
   items: [
     'id',
     'name',

@@ -16,7 +16,7 @@ export type WearRequest = {
 };
 
 export type LoggedWears = { status: 'logged'; wearIds: string[]; items: ItemSummary[] };
-export type WearResult = LoggedWears | { status: 'alreadyWorn'; itemIds: string[] };
+type WearResult = LoggedWears | { status: 'alreadyWorn'; itemIds: string[] };
 
 const SELECT_ENTRIES = `
   SELECT wears.id, itemId, wears.wornOn, outfitLogId, presetName AS outfitName
@@ -90,7 +90,7 @@ export function countItemWearsByDay(db: Db, itemId: string): Promise<DailyWearCo
   );
 }
 
-export type CalendarDay = DailyWearCount & { firstItemId: string };
+type CalendarDay = DailyWearCount & { firstItemId: string };
 
 /** Returns each day of `month` that has a wear, with the item that was logged first. */
 export function listCalendarDays(db: Db, month: Month): Promise<CalendarDay[]> {

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
@@ -14,6 +14,9 @@ const TAB_ICONS = {
   Stats: 'stats-chart',
   Settings: 'settings',
 } as const;
+
+/** VoiceOver has no trait for `tab`, and would read the tabs as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -34,7 +37,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
     return (
       <Touchable
         key={route.key}
-        role="tab"
+        role={TAB_ROLE}
         label={label}
         aria-selected={isActive}
         accessibilityShowsLargeContentViewer

@@ -3,12 +3,15 @@ import type { View } from 'react-native';
 import type { Db } from '../db/db';
 import type { Day } from '../modules/dates/day';
 import type { DeviceLocale } from '../modules/locale/deviceLocale';
+import type { Appearance } from '../modules/settings/settings';
 
 export type DatabaseService = {
   /** Returns the connection. It is safe to call again, after a success or a failure. */
   open(): Promise<Db>;
   /** Closes the connection and renames the file, so that the next `open` creates an empty one. */
   quarantine(): Promise<void>;
+  /** Deletes every file that `quarantine` has kept. */
+  deleteQuarantinedFiles(): Promise<void>;
 };
 
 export type Clock = {
@@ -77,6 +80,8 @@ export type Services = {
   filePicker: FilePicker;
   viewCapture: ViewCapture;
   datePicker: DatePicker;
+  /** Applies `appearance` to system views, such as the share sheet and the date dialog. */
+  setSystemAppearance(appearance: Appearance): void;
   /** Receives errors that the app has handled, for the developer's log. */
   logError(error: unknown): void;
 };

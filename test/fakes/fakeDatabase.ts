@@ -46,7 +46,7 @@ function rejectNestedCalls(db) {
 /** A `DatabaseService` on in-memory SQLite, optionally starting from the file `initialBytes`. */
 export async function createFakeDatabase(initialBytes?) {
   const { Database } = await initSqlJs();
-  let engine = new Database(initialBytes);
+  const engine = new Database(initialBytes);
   let shouldFail = null;
 
   function connect() {
@@ -65,14 +65,16 @@ export async function createFakeDatabase(initialBytes?) {
   const fake = {
     db: connect(),
     statements: [],
-    quarantinedFiles: [],
+
     open: async () => fake.db,
+    quarantinedFileCount: 0,
     async quarantine() {
-      fake.quarantinedFiles.push(engine.export());
-      engine = new Database();
-      fake.db = connect();
+      fake.quarantinedFileCount += 1;
     },
-    /** Returns the committed file. Like a relaunch, it resets the connection's pragmas. */
+    async deleteQuarantinedFiles() {
+      fake.quarantinedFileCount = 0;
+    },
+    /** Returns the committed file.  It throws on a damaged file and inside a transaction. */
     exportBytes: () => engine.export(),
     /** Fails each statement for which `predicate(sql)` is true. Null ends the failures. */
     failWhen(predicate) {

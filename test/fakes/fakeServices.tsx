@@ -46,6 +46,7 @@ export function createFakeServices(database, locale = BRITISH_LOCALE) {
     filePicker: { pickFile: jest.fn(async () => null) },
     viewCapture: { capturePng: jest.fn(async () => 'base64-png') },
     datePicker: createFakeDatePicker(),
+    setSystemAppearance: jest.fn(),
     logError: jest.fn(),
   };
 }

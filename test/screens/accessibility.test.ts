@@ -98,6 +98,15 @@ describe('every control has a role and a label', () => {
   });
 });
 
+test('the choices in Item Form have distinct labels', async () => {
+  await renderApp();
+  await fillNewItem('Belt', '10');
+  const labels = listControls()
+    .filter(({ role }) => role === 'radio')
+    .map(({ label }) => label);
+  expect(labels).toEqual([...new Set(labels)]);
+});
+
 describe('announcements', () => {
   test('a toast is announced', async () => {
     await renderApp({ items: [SHOES] });
@@ -122,6 +131,18 @@ describe('announcements', () => {
     await renderApp(WARDROBE);
     expect(await recordAnnouncements(() => addWear('Tee'))).toEqual([
       'Already logged today — add another?',
+    ]);
+  });
+
+  test('a failed read is announced', async () => {
+    const { database } = await renderApp(WARDROBE);
+    database.failWhen(sql => sql.includes('FROM outfitPresets'));
+    expect(await recordAnnouncements(() => press('Outfits'))).toEqual(["Couldn't load this"]);
+  });
+
+  test('a damaged database is announced', async () => {
+    expect(await recordAnnouncements(launchOnDamagedDatabase)).toEqual([
+      "Your wardrobe file can't be read",
     ]);
   });
 });

@@ -179,3 +179,12 @@ describe('deleting the item', () => {
     expect(queryControl(/^Tee · /)).toBeNull();
   });
 });
+
+test('a date error goes when the purchase date that caused it is cleared', async () => {
+  const services = await renderApp({ items: [{ ...SHOES, purchaseDate: '2027-01-10' }] });
+  await openItem('Shoes');
+  await pickDay(services, '2027-01-05', () => press('Log on another day'));
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+  await pressEach('Edit', 'Clear purchase date', 'Save');
+  expect(screen.queryByRole('alert')).toBeNull();
+});

@@ -100,3 +100,23 @@ describe('Delete all data', () => {
     expect(getRowLabel('Belt')).toContain('£10.00 per wear');
   });
 });
+
+test('the chosen appearance also applies to system views', async () => {
+  const { setSystemAppearance } = await renderApp();
+  await pressEach('Settings', /^Appearance/, 'Dark');
+  expect(setSystemAppearance).toHaveBeenLastCalledWith('dark');
+});
+
+test('a currency that is foreign to the locale shows its symbol', async () => {
+  await renderApp({ items: [COAT], settings: { currencyCode: 'PLN' } });
+  expect(getRowLabel('Wool coat')).toMatch(/zł\s60\.00 per wear/);
+});
+
+test('deleting all data also deletes the damaged files that were kept', async () => {
+  const { database } = await renderApp();
+  database.quarantinedFileCount = 1;
+  await pressEach('Settings', 'Delete all data');
+  await typeText('Type DELETE to confirm', 'DELETE');
+  await press('Delete all');
+  expect(database.quarantinedFileCount).toBe(0);
+});

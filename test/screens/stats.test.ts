@@ -134,3 +134,9 @@ describe('scope', () => {
     expect(screen.getByLabelText('Items: 1')).toBeOnTheScreen();
   });
 });
+
+test('the unworn link opens the archived items when all unworn items are archived', async () => {
+  await renderApp({ items: [COAT, { ...SHOES, archivedAt: '2027-01-01T12:00:00.000Z' }] });
+  await pressEach('Stats', 'Include archived', '1 item ready for a first outing · 1 archived');
+  expect(listRowNames()).toEqual(['Shoes']);
+});

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { toLocalNoon } from '../../src/modules/dates/day';
 import { advanceTime, getControl, press } from '../support/actions';
 import { returnToForeground } from '../support/deviceActions';
+import { toLocalNoon } from '../support/localNoon';
 import { renderApp } from '../support/renderApp';
 import { addWear, getRowLabel, openItem } from '../support/wardrobeActions';
 import { COAT, TODAY, TOMORROW, YESTERDAY } from '../support/wardrobeFixture';

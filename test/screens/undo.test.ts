@@ -1,6 +1,6 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { dumpTables } from '../db/support/testDatabase';
-import { advanceTime, getControl, press, queryControl } from '../support/actions';
+import { advanceTime, getControl, press, queryControl, waitForControl } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 import {
   addWear,
@@ -35,6 +35,14 @@ test('Undo removes only the wear of the newest toast, and cannot be repeated', a
   expect(queryControl('Undo')).toBeNull();
 });
 
+test('a tap that lands on Undo as the toast appears does not undo the wear', async () => {
+  await renderApp(WARDROBE);
+  await addWear('Tee');
+  fireEvent.press(getControl('Undo'));
+  await advanceTime();
+  expect(getRowLabel('Tee')).toContain('5 wears');
+});
+
 test('Undo ends after 5 s and leaves the wear', async () => {
   await renderApp(WARDROBE);
   await addWear('Tee');
@@ -56,7 +64,7 @@ test('Undo does nothing when it arrives just after the deletion of its item', as
   const services = await renderApp(WARDROBE);
   await openItem('Tee');
   await pressEach('Log wear', 'Delete item');
-  const undoButton = getControl('Undo');
+  const undoButton = await waitForControl('Undo');
   fireEvent.press(getControl('Delete'));
   await act(async () => {
     await Promise.resolve();

@@ -193,3 +193,11 @@ describe('reading the items', () => {
     expect(listRowNames()).toEqual(['Cap', 'Belt', 'Wool coat']);
   });
 });
+
+test('a new item is listed although a search was hiding it', async () => {
+  await renderApp({ items: [COAT] });
+  await typeText('Name or brand', 'coat');
+  await fillNewItem('Parka', '90');
+  await press('Save');
+  expect(listRowNames()).toEqual(['Parka', 'Wool coat']);
+});

@@ -181,3 +181,11 @@ describe('quarantine', () => {
     expect([...filesByPath.keys()]).toEqual([expect.stringContaining('/damaged-')]);
   });
 });
+
+test('deleteQuarantinedFiles deletes the quarantined files and keeps the database', async () => {
+  for (const name of ['wearworth.db', 'damaged-1.db', 'damaged-1.db-journal']) {
+    filesByPath.set(`/documents/${name}`, DAMAGED_BYTES);
+  }
+  await loadDatabaseService().deleteQuarantinedFiles();
+  expect([...filesByPath.keys()]).toEqual([DATABASE_PATH]);
+});

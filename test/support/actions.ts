@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const CONTROL_ROLES = /^(button|tab|radio|checkbox|switch)$/;
 const RENDER_PASS_COUNT = 4;
+const TOAST_INPUT_DELAY_MS = 350;
 
 /** Moves the clock by `milliseconds`, then lets reads, writes and the renders they cause finish. */
 export async function advanceTime(milliseconds = 0) {
@@ -20,14 +21,26 @@ export function queryControl(label) {
   return screen.queryByRole(CONTROL_ROLES, { name: label });
 }
 
+function isInsideToast(element) {
+  return element !== null && (element.props.role === 'status' || isInsideToast(element.parent));
+}
+
+/** Returns the control once it accepts touches, which a new toast does after a short delay. */
+export async function waitForControl(label) {
+  if (isInsideToast(getControl(label))) {
+    await advanceTime(TOAST_INPUT_DELAY_MS);
+  }
+  return getControl(label);
+}
+
 export async function press(label) {
-  fireEvent.press(getControl(label));
+  fireEvent.press(await waitForControl(label));
   await advanceTime();
 }
 
 /** Presses twice before the app has had any time to respond. */
 export async function doublePress(label) {
-  const control = getControl(label);
+  const control = await waitForControl(label);
   fireEvent.press(control);
   fireEvent.press(control);
   await advanceTime();

@@ -2,7 +2,6 @@ import { render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { prepareDatabase } from '../../src/db/prepareDatabase';
 import { restoreSnapshot } from '../../src/db/snapshotRepository';
-import { toLocalNoon } from '../../src/modules/dates/day';
 import { useDatabaseHealthStore } from '../../src/store/databaseHealthStore';
 import { useDateSheetStore } from '../../src/store/dateSheetStore';
 import { useDialogStore } from '../../src/store/dialogStore';
@@ -12,6 +11,7 @@ import { useWardrobeViewStore } from '../../src/store/wardrobeViewStore';
 import { createFakeDatabase } from '../fakes/fakeDatabase';
 import { createFakeServices } from '../fakes/fakeServices';
 import { advanceTime } from './actions';
+import { toLocalNoon } from './localNoon';
 import { createSnapshot, TODAY } from './wardrobeFixture';
 
 jest.mock(

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/shared/useAnnouncement';
 import type { en } from '../../i18n/en';
 import { SPACING } from '../../theme/metrics';
 import { MessageCard } from '../ui/MessageCard';
@@ -15,14 +16,12 @@ type FaultKind = keyof Pick<
 export function FaultMessage({ kind, children }: { kind: FaultKind; children: ReactNode }) {
   const { t } = useTranslation();
   const contentStyle = useScreenContentStyle();
+  const title = t(`recovery.${kind}.title`);
+  useAnnouncement(title);
   return (
     <Screen>
       <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
-        <MessageCard
-          icon="construct-outline"
-          title={t(`recovery.${kind}.title`)}
-          body={t(`recovery.${kind}.body`)}
-        >
+        <MessageCard icon="construct-outline" title={title} body={t(`recovery.${kind}.body`)}>
           {children}
         </MessageCard>
       </ScrollView>

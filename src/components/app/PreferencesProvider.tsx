@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { TodayContext, useClockDay } from '../../hooks/dates/useToday';
@@ -17,7 +17,8 @@ export function PreferencesProvider({
   settings: Settings;
   children: ReactNode;
 }) {
-  const { languageTag } = useServices().locale;
+  const { locale, setSystemAppearance } = useServices();
+  const { languageTag } = locale;
   const { appearance, currencyCode } = settings;
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
@@ -26,6 +27,7 @@ export function PreferencesProvider({
     [currencyCode, languageTag],
   );
   const today = useClockDay();
+  useEffect(() => setSystemAppearance(appearance), [appearance, setSystemAppearance]);
   return (
     <SettingsContext value={settings}>
       <ColorSchemeContext value={colorScheme}>

@@ -23,7 +23,7 @@ import { Touchable } from '../ui/Touchable';
 /** Seven touch targets, with the card's padding and border. */
 const MIN_CARD_WIDTH = 7 * MIN_TARGET_SIZE + 2 * (SPACING.xs + 1);
 
-export type DaySummary = { wearCount: number; item?: ItemSummary };
+type DaySummary = { wearCount: number; item?: ItemSummary };
 
 type DayCellProps = Partial<DaySummary> & {
   day: Day;

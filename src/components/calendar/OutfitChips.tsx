@@ -1,7 +1,6 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import type { Outfit } from '../../modules/outfits/outfit';
-import { SCREEN_GUTTER, SPACING } from '../../theme/metrics';
-import { Chip } from '../ui/Chip';
+import { Chip, CHIP_SCROLLER_PROPS } from '../ui/Chip';
 
 type OutfitChipsProps = {
   outfits: Outfit[];
@@ -13,7 +12,7 @@ type OutfitChipsProps = {
 export function OutfitChips({ outfits, selectedId, onToggle }: OutfitChipsProps) {
   return (
     <FlatList
-      horizontal
+      {...CHIP_SCROLLER_PROPS}
       data={outfits}
       renderItem={({ item: outfit }) => (
         <Chip
@@ -24,15 +23,6 @@ export function OutfitChips({ outfits, selectedId, onToggle }: OutfitChipsProps)
         />
       )}
       windowSize={3}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { marginHorizontal: -SCREEN_GUTTER },
-  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
-});

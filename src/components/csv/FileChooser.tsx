@@ -4,29 +4,11 @@ import { ILLUSTRATIONS } from '../../modules/garments/illustrations';
 import { GarmentCollage } from '../garments/GarmentCollage';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import type { IconName } from '../ui/Icon';
-import { LIST_ROW_STYLE } from '../ui/ListRow';
+import { InfoRow } from '../ui/ListRow';
 import { MessageCard } from '../ui/MessageCard';
 import { Screen } from '../ui/Screen';
 import { ScreenScroll } from '../ui/ScreenScroll';
-import { Column, Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
 import { TitleBar } from '../ui/TitleBar';
-
-function HintRow({ icon, title, detail }: { icon: IconName; title: string; detail: string }) {
-  return (
-    <Row accessible style={LIST_ROW_STYLE}>
-      <Icon name={icon} color="accent" />
-      <Column isFlexible>
-        <Text variant="strong">{title}</Text>
-        <Text variant="caption" color="mutedText">
-          {detail}
-        </Text>
-      </Column>
-    </Row>
-  );
-}
 
 type FileChooserProps = { rejection: string | null; onChoose(): void };
 
@@ -61,12 +43,12 @@ export function FileChooser({ rejection, onChoose }: FileChooserProps) {
           />
         )}
         <ListCard>
-          <HintRow
+          <InfoRow
             icon="pricetag-outline"
             title={t('csv.choose.requiredTitle')}
             detail={t('csv.choose.requiredDetail')}
           />
-          <HintRow
+          <InfoRow
             icon="list-outline"
             title={t('csv.choose.optionalTitle')}
             detail={t('csv.choose.optionalDetail')}

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useItemLabels } from '../../hooks/items/useItemLabels';
 import { useFormatters } from '../../hooks/settings/useFormatters';
-import { useSettings } from '../../hooks/settings/useSettings';
 import type { ImportItem } from '../../modules/csv/importRow';
-import { getCurrency } from '../../modules/money/currencies';
 import { parsePrice } from '../../modules/money/price';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -22,9 +20,8 @@ type PriceSheetProps = {
 /** Keeps the typed text to itself, so that a keystroke does not plan the import again. */
 export function PriceSheet({ item, onSelect, onClose }: PriceSheetProps) {
   const { t } = useTranslation();
-  const { formatPriceInput } = useFormatters();
+  const { currencySymbol, formatPriceInput } = useFormatters();
   const { formatPriceError } = useItemLabels();
-  const currencySymbol = getCurrency(useSettings().currencyCode).symbol;
   const [text, setText] = useState(item.priceMinor ? formatPriceInput(item.priceMinor) : '');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const price = parsePrice(text, currencySymbol);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/settings/useFormatters';
+import { useAnnouncement } from '../../hooks/shared/useAnnouncement';
 import { MIN_WEARS_PER_YEAR } from '../../modules/forecast/wearRate';
 import { WEAR_FREQUENCIES, WEAR_FREQUENCY_NAMES } from '../../modules/items/ownership';
 import { Card } from '../ui/Card';
@@ -13,6 +14,7 @@ type RateProps<Rate> = { wearsPerYear: Rate; onChange(wearsPerYear: number): voi
 export function WearRateStepper({ wearsPerYear, onChange }: RateProps<number>) {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
+  useAnnouncement(`${t('forecast.wearsPerYear')}: ${formatCount(wearsPerYear)}`);
   return (
     <Card>
       <SpreadRow>
@@ -24,9 +26,7 @@ export function WearRateStepper({ wearsPerYear, onChange }: RateProps<number>) {
             disabled={wearsPerYear <= MIN_WEARS_PER_YEAR}
             onPress={() => onChange(wearsPerYear - 1)}
           />
-          <Text variant="section" aria-live="polite">
-            {formatCount(wearsPerYear)}
-          </Text>
+          <Text variant="section">{formatCount(wearsPerYear)}</Text>
           <IconButton
             icon="add"
             label={t('forecast.increase')}

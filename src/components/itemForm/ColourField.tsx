@@ -19,7 +19,7 @@ export function ColourField({ value, onChange }: ColourFieldProps) {
   const [isFreeText, setIsFreeText] = useState(value !== '' && !isPaletteColour(value));
   const swatchColour = !isFreeText && isPaletteColour(value) ? value : null;
 
-  function select(colour: string, isOther: boolean) {
+  function selectColour(colour: string, isOther: boolean) {
     setIsFreeText(isOther);
     onChange(colour);
   }
@@ -39,7 +39,7 @@ export function ColourField({ value, onChange }: ColourFieldProps) {
               role="radio"
               label={t(`items.colours.${colour}`)}
               aria-checked={colour === swatchColour}
-              onPress={() => select(colour === swatchColour ? '' : colour, false)}
+              onPress={() => selectColour(colour === swatchColour ? '' : colour, false)}
               style={[styles.target, colour === swatchColour && styles.selectedTarget]}
             >
               <View style={[styles.swatch, { backgroundColor: ITEM_COLOURS[colour] }]} />
@@ -48,8 +48,9 @@ export function ColourField({ value, onChange }: ColourFieldProps) {
           <View style={styles.other}>
             <Chip
               label={t('itemForm.otherColour')}
+              groupLabel={t('items.fields.colour')}
               isSelected={isFreeText}
-              onPress={() => select('', !isFreeText)}
+              onPress={() => selectColour('', !isFreeText)}
             />
           </View>
         </View>

@@ -102,7 +102,7 @@ export function MoreDetails({ form, trackingStart }: MoreDetailsProps) {
     setIsOpen(true);
   }
 
-  function toggle() {
+  function toggleSection() {
     setIsOpen(!isOpen);
     setOpenCount(isOpen ? 0 : openCount + 1);
   }
@@ -115,7 +115,7 @@ export function MoreDetails({ form, trackingStart }: MoreDetailsProps) {
           detail={t('itemForm.moreDetailsSummary')}
           trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'}
           isExpanded={isOpen}
-          onPress={toggle}
+          onPress={toggleSection}
         />
         {isOpen && (
           <Column gap="md" style={styles.fields}>

@@ -26,9 +26,9 @@ type PriceCardProps = { form: ItemForm; autoFocus: boolean; onSubmit(): void };
 export function PriceCard({ form, autoFocus, onSubmit }: PriceCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatMoney, formatPriceInput } = useFormatters();
+  const { currencySymbol, formatMoney, formatPriceInput } = useFormatters();
   const [isFocused, setIsFocused] = useState(false);
-  const { values, currencySymbol } = form;
+  const { values } = form;
   const { label, error, revealKey } = form.getFieldProps('price');
   const placeholder = formatPriceInput(0);
   const { fontSize, onLayout } = useFittedFontSize(

@@ -3,7 +3,6 @@ import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useItemLabels } from '../../hooks/items/useItemLabels';
-import { useFormatters } from '../../hooks/settings/useFormatters';
 import { useIsCompact } from '../../hooks/shared/useIsCompact';
 import { getCostPerWear } from '../../modules/items/costPerWear';
 import { isArchived } from '../../modules/items/item';
@@ -16,6 +15,7 @@ import { LIST_ROW_STYLE } from '../ui/ListRow';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { CostLabel } from './CostLabel';
 
 /** `detail` replaces the wear count under the name. */
 type ItemLineProps = { item: ItemSummary; detail?: string };
@@ -31,21 +31,6 @@ export function useItemLineText({ item, detail }: ItemLineProps) {
     caption,
     label: joinDetails(item.name, ...caption, cost, isArchived(item) && t('items.archived')),
   };
-}
-
-export function CostLabel({ costMinor }: { costMinor: number | null }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  return (
-    <Column>
-      <Text
-        variant={costMinor === null ? 'label' : 'amount'}
-        color={costMinor === null ? 'accent' : 'success'}
-      >
-        {costMinor === null ? t('items.notWorn') : formatMoney(costMinor)}
-      </Text>
-    </Column>
-  );
 }
 
 type ItemLineContentProps = { item: ItemSummary; caption: string[]; trailing?: ReactNode };

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useItemLabels } from '../../hooks/items/useItemLabels';
+import { useAnnouncement } from '../../hooks/shared/useAnnouncement';
 import { useFormatters } from '../../hooks/settings/useFormatters';
 import { ILLUSTRATIONS } from '../../modules/garments/illustrations';
 import { getCostPerWear } from '../../modules/items/costPerWear';
@@ -39,6 +41,8 @@ export function ValuePanel() {
 export function LoggingPanel() {
   const { t } = useTranslation();
   const [wearCount, setWearCount] = useState(1);
+  const { formatCostPerWear } = useItemLabels();
+  useAnnouncement(wearCount > 1 ? formatCostPerWear(getExampleCost(wearCount)) : null);
   return (
     <Card>
       <GarmentCollage items={ILLUSTRATIONS.boots} height={200} />
@@ -48,7 +52,7 @@ export function LoggingPanel() {
             {t('itemDetail.costPerWear')}
           </Text>
           <Figure amountMinor={getExampleCost(wearCount)} />
-          <Text variant="caption" color="mutedText" aria-live="polite">
+          <Text variant="caption" color="mutedText">
             {t('onboarding.example', { count: wearCount })}
           </Text>
         </Column>

@@ -17,7 +17,7 @@ export function StartPanel({ onImport }: { onImport(): void }) {
   const { locale } = useServices();
   const { currencyCode } = useSettings();
   const updateSettings = useUpdateSettings();
-  const restore = useRestore();
+  const restoreBackup = useRestore();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The chosen currency is appended, so that choosing a chip never reorders the chips.
   const suggestedCodes = listSuggestedCurrencies([locale.currencyCode]).map(({ code }) => code);
@@ -46,7 +46,7 @@ export function StartPanel({ onImport }: { onImport(): void }) {
         </ChipGroup>
       </Card>
       <ListCard>
-        <ActionRow icon="archive-outline" title={t('backup.restore')} onPress={restore} />
+        <ActionRow icon="archive-outline" title={t('backup.restore')} onPress={restoreBackup} />
         <ActionRow icon="download-outline" title={t('common.importCsv')} onPress={onImport} />
       </ListCard>
       {isSheetOpen && <CurrencySheet onClose={() => setIsSheetOpen(false)} />}

@@ -5,19 +5,25 @@ import { clearFilter, updateFilter } from '../../store/wardrobeViewStore';
 import { Card } from '../ui/Card';
 import { ActionRow } from '../ui/ListRow';
 
-export function UnwornLink({ count }: { count: number }) {
+/** `archivedCount` of the `count` unworn items are archived, and so under the Archived chip. */
+export function UnwornLink({ count, archivedCount }: { count: number; archivedCount: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   function openUnwornItems() {
     clearFilter();
-    updateFilter({ isUnwornOnly: true });
+    updateFilter({ isUnwornOnly: true, isArchivedOnly: archivedCount === count });
     navigation.navigate('Home', { screen: 'Wardrobe' });
   }
 
   return (
     <Card variant="accent" style={styles.card}>
-      <ActionRow icon="sparkles" title={t('stats.unworn', { count })} onPress={openUnwornItems} />
+      <ActionRow
+        icon="sparkles"
+        title={t('stats.unworn', { count })}
+        detail={archivedCount > 0 ? t('stats.unwornArchived', { count: archivedCount }) : undefined}
+        onPress={openUnwornItems}
+      />
     </Card>
   );
 }

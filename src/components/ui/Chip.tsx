@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { joinDetails } from '../../modules/text/text';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { Icon } from './Icon';
@@ -9,18 +10,27 @@ import { Touchable } from './Touchable';
 
 type ChipProps = {
   label: string;
+  /** Follows `label` for screen readers, where `label` alone is ambiguous. */
+  groupLabel?: string;
   isSelected?: boolean;
   icon?: IconName;
   role?: 'radio' | 'checkbox' | 'button';
   onPress(): void;
 };
 
-export function Chip({ label, isSelected = false, icon, role = 'radio', onPress }: ChipProps) {
+export function Chip({
+  label,
+  groupLabel,
+  isSelected = false,
+  icon,
+  role = 'radio',
+  onPress,
+}: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'inverseText' : 'text';
   return (
     <Touchable
-      label={label}
+      label={joinDetails(label, groupLabel)}
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
@@ -41,20 +51,17 @@ export function ChipGroup({ children }: { children: ReactNode }) {
   return <View style={useStyles().group}>{children}</View>;
 }
 
-/** One scrolling line of chips that extends through the screen gutters. */
+/** Makes a scroll view or list one line of chips that extends through the screen gutters. */
+export const CHIP_SCROLLER_PROPS = {
+  horizontal: true,
+  showsHorizontalScrollIndicator: false,
+  keyboardShouldPersistTaps: 'handled',
+  style: { flexGrow: 0, marginHorizontal: -SCREEN_GUTTER },
+  contentContainerStyle: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
+} as const;
+
 export function ChipScroller({ children }: { children: ReactNode }) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {children}
-    </ScrollView>
-  );
+  return <ScrollView {...CHIP_SCROLLER_PROPS}>{children}</ScrollView>;
 }
 
 const useStyles = createStyleHook(palette => ({
@@ -73,6 +80,4 @@ const useStyles = createStyleHook(palette => ({
   },
   selectedChip: { borderColor: palette.primary, backgroundColor: palette.primary },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  scroller: { flexGrow: 0, marginHorizontal: -SCREEN_GUTTER },
-  scrollerContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
 }));

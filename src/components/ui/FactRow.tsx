@@ -4,7 +4,7 @@ import type { ColorName } from '../../theme/palettes';
 import { createStyleHook } from '../../theme/theme';
 import { Text } from './Text';
 
-export type Fact = { label: string; value: string; color?: ColorName };
+type Fact = { label: string; value: string; color?: ColorName };
 
 const CARD_INSET = 2 * (SCREEN_GUTTER + SPACING.lg + 1);
 const DIVIDER_WIDTH = 15;

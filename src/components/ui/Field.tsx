@@ -21,13 +21,17 @@ export function Field({
   error,
   hint,
   revealKey,
+  isPinnedToTop = false,
   children,
-}: FieldProps & { children: ReactNode }) {
+}: FieldProps & { isPinnedToTop?: boolean; children: ReactNode }) {
   const styles = useStyles();
   const viewRef = useRef<View>(null);
   const revealField = useContext(RevealFieldContext);
 
-  useEffect(() => (revealKey ? revealField(viewRef.current) : undefined), [revealField, revealKey]);
+  useEffect(
+    () => (revealKey ? revealField({ view: viewRef.current, isPinnedToTop }) : undefined),
+    [isPinnedToTop, revealField, revealKey],
+  );
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>
@@ -37,7 +41,8 @@ export function Field({
         </Text>
       ) : null}
       {children}
-      <InlineError message={error} />
+      {/* A new key announces an unchanged error again after another rejected save. */}
+      <InlineError key={typeof revealKey === 'number' ? revealKey : 0} message={error} />
       {hint && !error ? (
         <Text variant="caption" color="mutedText" style={styles.label}>
           {hint}

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/shared/useAnnouncement';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { Button } from './Button';
@@ -11,7 +12,7 @@ import { Screen } from './Screen';
 import { ScreenScroll } from './ScreenScroll';
 import { Column } from './Stack';
 
-export type QueryStatus = Pick<UseQueryResult, 'isError'> & { refetch(): unknown };
+type QueryStatus = Pick<UseQueryResult, 'isError'> & { refetch(): unknown };
 
 type QueryFallbackProps = { query: QueryStatus; rowCount?: number };
 
@@ -19,6 +20,7 @@ type QueryFallbackProps = { query: QueryStatus; rowCount?: number };
 export function QueryFallback({ query, rowCount = 1 }: QueryFallbackProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  useAnnouncement(query.isError ? t('common.loadFailedTitle') : null);
   if (query.isError) {
     return (
       <MessageCard

@@ -14,6 +14,9 @@ type ScreenProps = {
   children?: ReactNode;
 };
 
+/** Lets the last row of a list scroll above a toast. */
+const TOAST_CLEARANCE = 64;
+
 const HasFooterContext = createContext(false);
 
 /** Owns the backdrop, the safe areas and keyboard avoidance of every screen. */
@@ -56,7 +59,7 @@ export function useScreenContentStyle(): ViewStyle {
   return {
     ...CONTENT_COLUMN,
     paddingHorizontal: SCREEN_GUTTER,
-    paddingBottom: hasFooter ? SPACING.lg : bottom + BOTTOM_BAR_CLEARANCE,
+    paddingBottom: hasFooter ? SPACING.lg : bottom + BOTTOM_BAR_CLEARANCE + TOAST_CLEARANCE,
   };
 }
 

@@ -11,7 +11,7 @@ export function Scrim({ alignment, onDismiss, children }: ScrimProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.scrim} onAccessibilityEscape={onDismiss}>
+    <View collapsable={false} style={styles.scrim} onAccessibilityEscape={onDismiss}>
       <Pressable
         aria-hidden
         accessible={false}

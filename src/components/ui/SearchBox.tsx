@@ -12,7 +12,7 @@ export function SearchBox({ placeholder, value, onChange }: SearchBoxProps) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field revealKey={isFocused}>
+    <Field revealKey={isFocused} isPinnedToTop>
       <View style={[useFieldBoxStyle({ isFocused }), styles.box]}>
         <Icon name="search-outline" size={19} color="mutedText" />
         <TextInput

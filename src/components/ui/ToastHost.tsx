@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -16,6 +16,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 5000;
+/** A toast can appear under the finger, so the second tap of a double tap must pass through it. */
+const INPUT_DELAY_MS = 350;
 
 function ToastAction({ label, onPress }: { label: string; onPress(): void }) {
   return (
@@ -32,11 +34,15 @@ function Toast({ content: { message, detail, isError, onUndo, link } }: { conten
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle(SPACING.lg);
-  useAnnouncement(joinDetails(message, detail));
+  const [acceptsInput, setAcceptsInput] = useState(false);
+  useAnnouncement(joinDetails(message, detail, onUndo && t('common.undoAvailable')));
 
   useEffect(() => {
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
+    const timers = [
+      setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS),
+      setTimeout(hideToast, TOAST_DURATION_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
   }, []);
 
   return (
@@ -44,7 +50,7 @@ function Toast({ content: { message, detail, isError, onUndo, link } }: { conten
       role="status"
       style={[
         styles.toast,
-        !onUndo && styles.passiveToast,
+        !(onUndo && acceptsInput) && styles.passiveToast,
         { marginBottom: bottom + BOTTOM_BAR_CLEARANCE },
         entranceStyle,
       ]}

@@ -52,6 +52,6 @@ export function useLogDay({ day, itemsById, onLogged, onSaveAsOutfit }: LogDayOp
       );
     },
     dateError: rejection?.selectedIds === selectedIds ? rejection.message : null,
-    log: () => submit(logSelection),
+    submitSelection: () => submit(logSelection),
   };
 }

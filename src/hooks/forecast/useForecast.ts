@@ -3,16 +3,15 @@ import { getTypicalWearRate } from '../../modules/forecast/wearRate';
 import { listCurrentItems } from '../../modules/items/item';
 import type { Category, ItemsById } from '../../modules/items/item';
 import { sortItems } from '../../modules/items/itemList';
-import { getCurrency } from '../../modules/money/currencies';
 import { parsePrice } from '../../modules/money/price';
 import { useToday } from '../dates/useToday';
 import { useItemLabels } from '../items/useItemLabels';
-import { useSettings } from '../settings/useSettings';
+import { useFormatters } from '../settings/useFormatters';
 
 export function useForecast(itemsById: ItemsById) {
   const today = useToday();
   const { formatPriceError } = useItemLabels();
-  const currencySymbol = getCurrency(useSettings().currencyCode).symbol;
+  const { currencySymbol } = useFormatters();
   const [priceText, setPriceText] = useState('');
   const [category, setCategory] = useState<Category>('tops');
   const [chosenRate, setChosenRate] = useState<number | null>(null);
@@ -29,7 +28,6 @@ export function useForecast(itemsById: ItemsById) {
   const { priceMinor, error } = parsePrice(priceText, currencySymbol);
 
   return {
-    currencySymbol,
     priceText,
     setPriceText,
     priceMinor,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { deleteItem, setItemArchived } from '../../db/itemRepository';
-import { isArchived } from '../../modules/items/item';
+import { isArchived, isWorn } from '../../modules/items/item';
 import type { ItemSummary } from '../../modules/items/item';
 import { useServices } from '../../services/ServicesContext';
 import { showDialog } from '../../store/dialogStore';
@@ -15,7 +15,7 @@ export function useItemActions(item: ItemSummary) {
   const { id, name } = item;
   const scope = { itemIds: [id] };
 
-  const archive = useSingleFlight(() =>
+  const archiveItem = useSingleFlight(() =>
     saveChange({
       write: db => setItemArchived(db, services, id, true),
       scope,
@@ -27,7 +27,7 @@ export function useItemActions(item: ItemSummary) {
     }),
   );
 
-  const restore = useSingleFlight(() =>
+  const unarchiveItem = useSingleFlight(() =>
     saveChange({
       write: db => setItemArchived(db, services, id, false),
       scope,
@@ -45,11 +45,12 @@ export function useItemActions(item: ItemSummary) {
     const archiveChoice = { value: 'archive', label: t('itemDetail.archiveInstead') } as const;
     const choice = await showDialog({
       title: t('itemDetail.deleteTitle', { name }),
-      message: isArchived(item) ? warning : `${warning} ${t('itemDetail.archiveOffer')}`,
+      message:
+        isArchived(item) || !isWorn(item) ? warning : `${warning} ${t('itemDetail.archiveOffer')}`,
       choices: isArchived(item) ? [deleteChoice] : [archiveChoice, deleteChoice],
     });
     if (choice === 'archive') {
-      await archive();
+      await archiveItem();
     } else if (choice === 'delete') {
       await saveChange({
         write: db => deleteItem(db, id),
@@ -59,5 +60,5 @@ export function useItemActions(item: ItemSummary) {
     }
   });
 
-  return { archive, restore, confirmDelete };
+  return { archiveItem, unarchiveItem, confirmDelete };
 }

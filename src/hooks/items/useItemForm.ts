@@ -10,12 +10,11 @@ import {
   parseItemForm,
 } from '../../modules/items/itemForm';
 import type { ItemFormErrors, ItemFormValues } from '../../modules/items/itemForm';
-import { getCurrency } from '../../modules/money/currencies';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../store/toastStore';
+import { clearFilter } from '../../store/wardrobeViewStore';
 import { useSaveChange } from '../data/useSaveChange';
 import { useFormatters } from '../settings/useFormatters';
-import { useSettings } from '../settings/useSettings';
 import { useFormExit } from '../shared/useFormExit';
 import { useItemFormMessages } from './useItemFormMessages';
 import { useItems } from './useItems';
@@ -30,8 +29,7 @@ export function useItemForm({ item, draft = {}, onSaved }: ItemFormOptions) {
   const services = useServices();
   const saveChange = useSaveChange();
   const itemsById = useItems().data;
-  const { formatPriceInput } = useFormatters();
-  const currencySymbol = getCurrency(useSettings().currencyCode).symbol;
+  const { currencySymbol, formatPriceInput } = useFormatters();
 
   const [initialValues] = useState(() => createItemFormValues(item ?? draft, formatPriceInput));
   const [values, setValues] = useState(initialValues);
@@ -78,12 +76,15 @@ export function useItemForm({ item, draft = {}, onSaved }: ItemFormOptions) {
           message: t(item ? 'itemForm.updated' : 'itemForm.added', { name: fields.name }),
         }),
     });
+    if (saved && !item) {
+      // A filter could hide the new item, which invites adding it twice.
+      clearFilter();
+    }
     return saved !== null;
   }
 
   return {
     values,
-    currencySymbol,
     isDuplicateName,
     hasDetailError: Boolean(
       errors.brand ?? errors.purchaseDate ?? errors.priorWearCount ?? errors.notes,

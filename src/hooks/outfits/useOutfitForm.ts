@@ -60,7 +60,10 @@ export function useOutfitForm({ presetId, initialFields, itemsById, onClose }: O
     tooLong: t('common.tooLong', { maxLength: MAX_OUTFIT_NAME_LENGTH }),
   };
 
-  async function commit(write: (db: Db) => Promise<unknown>, message: string): Promise<boolean> {
+  async function savePresetChange(
+    write: (db: Db) => Promise<unknown>,
+    message: string,
+  ): Promise<boolean> {
     return (
       (await saveChange({
         write,
@@ -76,7 +79,7 @@ export function useOutfitForm({ presetId, initialFields, itemsById, onClose }: O
       return false;
     }
     const fields = { name: name.trim(), itemIds: members.map(item => item.id) };
-    return commit(
+    return savePresetChange(
       db =>
         presetId
           ? updatePreset(db, services, presetId, fields)
@@ -93,7 +96,7 @@ export function useOutfitForm({ presetId, initialFields, itemsById, onClose }: O
     });
     return (
       choice !== null &&
-      commit(db => deletePreset(db, id), t('outfits.deleted', { name: initial.name }))
+      savePresetChange(db => deletePreset(db, id), t('outfits.deleted', { name: initial.name }))
     );
   }
 

@@ -14,7 +14,7 @@ import { useSingleFlight } from '../shared/useSingleFlight';
 /** Returns the action that asks for the typed confirmation and then resets the app. */
 export function useDeleteAllData(): () => Promise<void> {
   const { t } = useTranslation();
-  const { files, logError } = useServices();
+  const { database, files, logError } = useServices();
   const readRecordCounts = useReadRecordCounts();
   const backUp = useBackUp();
   const saveChange = useSaveChange();
@@ -40,8 +40,9 @@ export function useDeleteAllData(): () => Promise<void> {
   async function eraseData(db: Db, onProgress: (fraction: number) => void) {
     await deleteAllData(db);
     onProgress(0.7);
-    // The deletion is committed, so a failure to compact must not be reported as a failed save.
+    // The deletion is committed, so a failure to clean up must not be reported as a failed save.
     await compactDatabase(db).catch(logError);
+    await database.deleteQuarantinedFiles().catch(logError);
     await files.clearExports();
   }
 

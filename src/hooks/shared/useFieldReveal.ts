@@ -8,8 +8,11 @@ import type {
 } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 
-/** Keeps `field` in view until the returned function is called. */
-export const RevealFieldContext = createContext<(field: HostInstance | null) => () => void>(
+/** With `isPinnedToTop`, the field goes to the top, which leaves room for results below it. */
+type RevealRequest = { view: HostInstance | null; isPinnedToTop: boolean };
+
+/** Keeps a field in view until the returned function is called. */
+export const RevealFieldContext = createContext<(field: RevealRequest) => () => void>(
   () => () => {},
 );
 
@@ -19,16 +22,17 @@ export const RevealFieldContext = createContext<(field: HostInstance | null) => 
  */
 export function useFieldReveal(scrollToOffset: (offset: number) => void) {
   const contentRef = useRef<View>(null);
-  const fieldRef = useRef<HostInstance | null>(null);
+  const fieldRef = useRef<RevealRequest | null>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
   const scrollToField = useCallback(() => {
     if (!contentRef.current) {
       return;
     }
-    fieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    const field = fieldRef.current;
+    field?.view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const viewport = viewportRef.current;
-      const minOffset = top + height + SPACING.lg - viewport.height;
+      const minOffset = field.isPinnedToTop ? top : top + height + SPACING.lg - viewport.height;
       const offset = Math.min(top, Math.max(minOffset, viewport.offset));
       if (viewport.height > 0 && offset !== viewport.offset) {
         scrollToOffset(offset);
@@ -37,7 +41,7 @@ export function useFieldReveal(scrollToOffset: (offset: number) => void) {
   }, [scrollToOffset]);
 
   const revealField = useCallback(
-    (field: HostInstance | null) => {
+    (field: RevealRequest) => {
       fieldRef.current = field;
       scrollToField();
       return () => {

@@ -43,6 +43,7 @@ export function useStats(includesArchived: boolean) {
     const items = listItemsInScope(itemsById, includesArchived);
     return {
       totals: getTotals(items),
+      archivedUnwornCount: getTotals(items.filter(isArchived)).unwornCount,
       bestValueItems: listBestValueItems(items),
       idleItems: listIdleItems(items, today),
       categoryTotals: listCategoryTotals(items),

@@ -13,15 +13,15 @@ export function useWardrobeList(itemsById: ItemsById) {
   const view = useWardrobeViewStore();
   const isUndoOffered = useToastStore(state => state.toast?.onUndo !== undefined);
 
-  const [basis, setBasis] = useState({ itemsById, view });
-  if (basis.view !== view || (basis.itemsById !== itemsById && !isUndoOffered)) {
-    setBasis({ itemsById, view });
+  const [snapshot, setSnapshot] = useState({ itemsById, view });
+  if (snapshot.view !== view || (snapshot.itemsById !== itemsById && !isUndoOffered)) {
+    setSnapshot({ itemsById, view });
   }
 
-  const { sortOrder, filter } = basis.view;
+  const { sortOrder, filter } = snapshot.view;
   const sortedItems = useMemo(
-    () => sortItems(Array.from(basis.itemsById.values()), sortOrder),
-    [basis.itemsById, sortOrder],
+    () => sortItems(Array.from(snapshot.itemsById.values()), sortOrder),
+    [snapshot.itemsById, sortOrder],
   );
   const rowIds = useMemo(
     () => filterItems(sortedItems, filter).map(item => item.id),
@@ -31,12 +31,12 @@ export function useWardrobeList(itemsById: ItemsById) {
   const archivedCount = useMemo(() => sortedItems.filter(isArchived).length, [sortedItems]);
 
   // The Archived chip disappears with the last archived item, and its filter must go with it.
-  const isFilterOrphaned = filter.isArchivedOnly && archivedCount === 0;
+  const isArchivedFilterStale = filter.isArchivedOnly && archivedCount === 0;
   useEffect(() => {
-    if (isFilterOrphaned) {
+    if (isArchivedFilterStale) {
       updateFilter({ isArchivedOnly: false });
     }
-  }, [isFilterOrphaned]);
+  }, [isArchivedFilterStale]);
 
   return {
     rows,

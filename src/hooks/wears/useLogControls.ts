@@ -15,15 +15,22 @@ export function useLogControls(items: ItemSummary[], preset?: OutfitPreset) {
   const { clock } = useServices();
   const logWears = useLogWears();
   const pickDay = usePickDay();
-  const [dateError, setDateError] = useState<string | null>(null);
+  const [rejection, setRejection] = useState<{ message: string; revision: string } | null>(null);
+  // Editing an item or the outfit can remove the cause of an error, so it also removes the error.
+  const revision = items.map(item => item.id + item.updatedAt).join();
 
   function logOn(wornOn: Day) {
-    setDateError(null);
-    return logWears({ items, preset, wornOn, onDateError: setDateError });
+    setRejection(null);
+    return logWears({
+      items,
+      preset,
+      wornOn,
+      onDateError: message => setRejection({ message, revision }),
+    });
   }
 
   return {
-    dateError,
+    dateError: rejection?.revision === revision ? rejection.message : null,
     logToday: () => logOn(clock.getToday()),
     async logPickedDay() {
       // The picker has no limits, so that a rejected date gets an explanation.

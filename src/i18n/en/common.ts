@@ -10,6 +10,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',
+  undoAvailable: 'Undo available',
   loading: 'Loading',
   clearSearch: 'Clear search',
   noMatch: 'Nothing matches that. Try another word.',

@@ -26,6 +26,7 @@ export const itemDetail = {
   restoredToast: '{{name}} is back in your wardrobe',
   delete: 'Delete item',
   deleteTitle: 'Delete {{name}}?',
+  deleteMessage_zero: "It has no wears to remove. This can't be undone.",
   deleteMessage_one: "Its {{count, number}} wear will be removed too. This can't be undone.",
   deleteMessage_other: "Its {{count, number}} wears will be removed too. This can't be undone.",
   archiveOffer: 'To keep its history, archive it instead.',

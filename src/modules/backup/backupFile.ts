@@ -14,12 +14,12 @@ export const MAX_BACKUP_MEGABYTES = 50;
 
 export type Backup = Snapshot & { createdAt: string };
 
-export type BackupError =
+type BackupError =
   | { kind: 'truncated' | 'notBackup' | 'newerVersion' }
   | { kind: 'invalidValue'; path: string }
   | IntegrityError;
 
-export type ParsedBackup = { backup: Backup; error: null } | { backup: null; error: BackupError };
+type ParsedBackup = { backup: Backup; error: null } | { backup: null; error: BackupError };
 
 const id = z.string().min(1);
 const day = z.iso.date();

@@ -3,6 +3,7 @@ import { DEFAULT_CATEGORY, MAX_ITEM_LENGTHS } from '../items/item';
 import type { ItemFields } from '../items/item';
 import { parseItemForm } from '../items/itemForm';
 import type { ItemFormErrors, ItemFormValues } from '../items/itemForm';
+import { truncateText } from '../text/text';
 import type { ColumnMapping } from './columnMapping';
 import type { DateCell, DateOrder } from './dateCell';
 import type { ImportField } from './headers';
@@ -72,11 +73,6 @@ function getDay(date: DateCell, dateOrder: DateOrder): Day | null {
     return date.days[dateOrder];
   }
   return date.kind === 'exact' ? date.day : null;
-}
-
-/** `maxLength` counts code points. */
-export function truncateText(text: string, maxLength: number): string {
-  return text.length > maxLength ? Array.from(text).slice(0, maxLength).join('') : text;
 }
 
 /** Shortens or clears each value that has an error. The zero price is only a placeholder. */

@@ -13,11 +13,6 @@ export function toDay(instant: Date | string): Day {
   return dayjs(instant).format(DAY_FORMAT);
 }
 
-/** Returns local noon on `day`, which no daylight saving change moves to another date. */
-export function toLocalNoon(day: Day): Date {
-  return dayjs(day).hour(12).toDate();
-}
-
 export function toUtcMidnight(day: Day): Date {
   return new Date(`${day}T00:00:00Z`);
 }

@@ -1,4 +1,4 @@
-export type CollageLayout = { columnCount: number; cellSize: number };
+type CollageLayout = { columnCount: number; cellSize: number };
 
 /** Returns the grid that gives `cellCount` squares the largest size within `width` and `height`. */
 export function getCollageLayout(cellCount: number, width: number, height: number): CollageLayout {

@@ -21,7 +21,7 @@ export const ITEM_COLOURS = {
   purple: '#7B5BB5',
 } as const;
 
-export type PaletteColour = keyof typeof ITEM_COLOURS;
+type PaletteColour = keyof typeof ITEM_COLOURS;
 export const PALETTE_COLOURS = Object.keys(ITEM_COLOURS) as PaletteColour[];
 
 const FALLBACK_COLOUR = '#B7AEDC';

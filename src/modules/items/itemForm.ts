@@ -26,7 +26,7 @@ export type ItemFormErrors = {
   notes?: 'tooLong';
 };
 
-export type ItemFormContext = { today: Day; firstWornOn: Day | null; currencySymbol?: string };
+type ItemFormContext = { today: Day; firstWornOn: Day | null; currencySymbol?: string };
 
 export function createItemFormValues(
   item: Partial<ItemFields>,

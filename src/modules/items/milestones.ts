@@ -9,7 +9,7 @@ const ROUND_AMOUNTS = [6, 5, 4, 3, 2, 1, 0].flatMap(exponent =>
   [5, 2, 1].map(digit => digit * 10 ** exponent),
 );
 
-export type CostTarget = { costMinor: number; remainingWearCount: number };
+type CostTarget = { costMinor: number; remainingWearCount: number };
 
 export function isMilestone(wearCount: number): boolean {
   return (

@@ -7,7 +7,7 @@ export const DAYS_PER_YEAR = 365;
 
 /** The wears per year that each everyday description stands for. */
 export const WEAR_FREQUENCIES = { twiceWeekly: 104, weekly: 52, monthly: 12, rarely: 4 } as const;
-export type WearFrequency = keyof typeof WEAR_FREQUENCIES;
+type WearFrequency = keyof typeof WEAR_FREQUENCIES;
 export const WEAR_FREQUENCY_NAMES = Object.keys(WEAR_FREQUENCIES) as WearFrequency[];
 
 export function countDaysOwned(item: Pick<Item, 'purchaseDate' | 'createdAt'>, today: Day): number {

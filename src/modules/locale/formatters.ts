@@ -1,5 +1,6 @@
 import { getFirstDay, toUtcMidnight } from '../dates/day';
 import type { Day, Month } from '../dates/day';
+import { getCurrency } from '../money/currencies';
 import { MINOR_UNITS_PER_UNIT } from '../money/price';
 
 export type Formatters = ReturnType<typeof createFormatters>;
@@ -36,9 +37,17 @@ function createMonthFormatter(languageTag: string, options: Intl.DateTimeFormatO
 }
 
 export function createFormatters(languageTag: string, currencyCode: string) {
+  const currencySymbol = getCurrency(currencyCode).symbol;
+  const formatCurrency = createAmountFormatter(languageTag, {
+    style: 'currency',
+    currency: currencyCode,
+  });
   const dayAndMonth = { day: 'numeric', month: 'short' } as const;
   return {
-    formatMoney: createAmountFormatter(languageTag, { style: 'currency', currency: currencyCode }),
+    currencySymbol,
+    /** `Intl` writes the code of a currency that is foreign to the locale; the symbol replaces it. */
+    formatMoney: (amountMinor: number) =>
+      formatCurrency(amountMinor).replace(currencyCode, () => currencySymbol),
     /** Formats an amount as the text of a price field, which `parsePrice` reads back. */
     formatPriceInput: createAmountFormatter(languageTag, { useGrouping: false }),
     formatCount: createNumberFormatter(languageTag),

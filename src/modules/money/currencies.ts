@@ -2,7 +2,7 @@ import { createSearchMatcher } from '../text/text';
 // ISO 4217 codes with their English names and narrow symbols, from Unicode CLDR.
 import currencyList from './currencyList.json';
 
-export type Currency = { code: string; symbol: string; name: string };
+type Currency = { code: string; symbol: string; name: string };
 
 const COMMON_CURRENCY_CODES = ['GBP', 'EUR', 'USD'];
 

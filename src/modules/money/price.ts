@@ -5,8 +5,7 @@ export const MINOR_UNITS_PER_UNIT = 100;
 export const MAX_PRICE_MINOR = 10_000_000;
 
 export type PriceError = 'required' | 'invalid' | 'negative' | 'tooManyDecimals' | 'tooLarge';
-export type ParsedPrice =
-  { priceMinor: number; error: null } | { priceMinor: null; error: PriceError };
+type ParsedPrice = { priceMinor: number; error: null } | { priceMinor: null; error: PriceError };
 
 const SURROUNDING_SYMBOLS = /^[\s\p{Sc}\u200e\u200f]+|[\s\p{Sc}\u200e\u200f]+$/gu;
 const DECIMAL_NUMBER = /^(\d*)(?:[.,٫](\d*))?$/;

@@ -31,7 +31,7 @@ export type Outfit = PresetSummary & {
   isLoggable: boolean;
 };
 
-export type OutfitItemsError = 'tooFew' | 'tooMany';
+type OutfitItemsError = 'tooFew' | 'tooMany';
 
 /** Archived `members` count toward the maximum, but not toward the minimum. */
 export function validateOutfitItems(members: readonly ItemSummary[]): OutfitItemsError | null {

@@ -42,6 +42,11 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
+/** `maxLength` counts code points. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length > maxLength ? Array.from(text).slice(0, maxLength).join('') : text;
+}
+
 export function toAsciiDigits(text: string): string {
   return text.replace(NON_ASCII_DIGITS, digit => {
     const code = digit.charCodeAt(0);

@@ -13,7 +13,7 @@ export function BackupScreen({ navigation }: RouteProps<'Backup'>) {
   const { t } = useTranslation();
   const lastBackupLabel = useLastBackupLabel();
   const backUp = useBackUp();
-  const restore = useRestore(() => navigation.popTo('Home', { screen: 'Wardrobe' }));
+  const restoreBackup = useRestore(() => navigation.popTo('Home', { screen: 'Wardrobe' }));
   return (
     <Screen header={<TitleBar title={t('backup.title')} subtitle={lastBackupLabel} />}>
       <ScreenScroll>
@@ -29,7 +29,7 @@ export function BackupScreen({ navigation }: RouteProps<'Backup'>) {
           title={t('backup.restoreTitle')}
           body={t('backup.restoreBody')}
         >
-          <Button variant="secondary" label={t('backup.restore')} onPress={restore} />
+          <Button variant="secondary" label={t('backup.restore')} onPress={restoreBackup} />
         </MessageCard>
       </ScreenScroll>
     </Screen>

@@ -30,12 +30,13 @@ function DayItemPicker({ header, day, itemsById, outfits }: DayPickerProps) {
   const { formatLastWorn } = useDayLabels();
   const items = useMemo(() => sortItems(listCurrentItems(itemsById), 'recentlyWorn'), [itemsById]);
   const loggableOutfits = outfits.filter(outfit => outfit.isLoggable);
-  const { selectedIds, matchedOutfit, dateError, toggleItem, toggleOutfit, log } = useLogDay({
-    day,
-    itemsById,
-    onLogged: navigation.goBack,
-    onSaveAsOutfit: itemIds => navigation.navigate('OutfitForm', { itemIds }),
-  });
+  const { selectedIds, matchedOutfit, dateError, toggleItem, toggleOutfit, submitSelection } =
+    useLogDay({
+      day,
+      itemsById,
+      onLogged: navigation.goBack,
+      onSaveAsOutfit: itemIds => navigation.navigate('OutfitForm', { itemIds }),
+    });
 
   if (items.length === 0) {
     return (
@@ -53,7 +54,7 @@ function DayItemPicker({ header, day, itemsById, outfits }: DayPickerProps) {
   const footer = (
     <Column gap="sm">
       <InlineError message={dateError} />
-      <Button label={label} disabled={selectedIds.length === 0} onPress={log} />
+      <Button label={label} disabled={selectedIds.length === 0} onPress={submitSelection} />
     </Column>
   );
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { ForecastCard } from '../../components/forecast/ForecastCard';
 import { WearRateQuestion, WearRateStepper } from '../../components/forecast/WearRateCard';
 import { CategorySheet } from '../../components/items/CategorySheet';
@@ -28,7 +29,7 @@ function Forecast({ header, itemsById }: { header: ReactNode; itemsById: ItemsBy
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompact();
-  const { formatPriceInput } = useFormatters();
+  const { currencySymbol, formatPriceInput } = useFormatters();
   const forecast = useForecast(itemsById);
   const [isChoosingCategory, setIsChoosingCategory] = useState(false);
   const { category, priceMinor, typicalRate, wearsPerYear, setWearsPerYear, ownedItems } = forecast;
@@ -41,7 +42,7 @@ function Forecast({ header, itemsById }: { header: ReactNode; itemsById: ItemsBy
         <Column isFlexible={!isCompact}>
           <TextField
             label={t('items.fields.price')}
-            prefix={forecast.currencySymbol}
+            prefix={currencySymbol}
             placeholder={formatPriceInput(0)}
             value={forecast.priceText}
             onChangeText={forecast.setPriceText}
@@ -90,18 +91,17 @@ function Forecast({ header, itemsById }: { header: ReactNode; itemsById: ItemsBy
       )}
     </>
   );
-  const draft = { category, priceMinor: priceMinor ?? undefined };
+
+  function openItemForm() {
+    // The next screen avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
+    navigation.navigate('ItemForm', { draft: { category, priceMinor: priceMinor ?? undefined } });
+  }
 
   return (
     <Screen
       header={header}
-      footer={
-        <Button
-          variant="secondary"
-          label={t('forecast.bought')}
-          onPress={() => navigation.navigate('ItemForm', { draft })}
-        />
-      }
+      footer={<Button variant="secondary" label={t('forecast.bought')} onPress={openItemForm} />}
     >
       <ScreenList
         header={listHeader}

@@ -28,7 +28,7 @@ function ItemDetail({ item }: { item: ItemSummary }) {
   const navigation = useNavigation();
   const { formatColour } = useItemLabels();
   const logControls = useLogControls([item]);
-  const { archive, restore, confirmDelete } = useItemActions(item);
+  const { archiveItem, unarchiveItem, confirmDelete } = useItemActions(item);
   const openShareCard = () =>
     navigation.navigate('ShareCard', { template: 'item', itemId: item.id });
 
@@ -50,7 +50,7 @@ function ItemDetail({ item }: { item: ItemSummary }) {
     </TitleBar>
   );
   const footer = isArchived(item) ? (
-    <Button icon="arrow-undo-outline" label={t('itemDetail.restore')} onPress={restore} />
+    <Button icon="arrow-undo-outline" label={t('itemDetail.restore')} onPress={unarchiveItem} />
   ) : (
     <LogBar label={t('wears.log')} controls={logControls} />
   );
@@ -75,7 +75,7 @@ function ItemDetail({ item }: { item: ItemSummary }) {
               title={t('itemDetail.archive')}
               detail={t('itemDetail.archiveDetail')}
               trailingIcon={null}
-              onPress={archive}
+              onPress={archiveItem}
             />
           )}
           <ActionRow

@@ -26,12 +26,14 @@ export function OnboardingScreen() {
   const showPreviousPanel = () => setPanelIndex(panelIndex - 1);
   useBackHandler(panelIndex > 0, showPreviousPanel);
 
-  const finish = useSingleFlight(async (nextRoute?: 'ItemForm' | 'Import') => {
+  const finishOnboarding = useSingleFlight(async (nextRoute?: 'ItemForm' | 'Import') => {
     if ((await updateSettings({ onboardingDone: true })) && nextRoute) {
       navigation.navigate(nextRoute);
     }
   });
-  const skipButton = <Button variant="link" label={t('onboarding.skip')} onPress={finish} />;
+  const skipButton = (
+    <Button variant="link" label={t('onboarding.skip')} onPress={finishOnboarding} />
+  );
 
   const header = (
     <>
@@ -59,7 +61,7 @@ export function OnboardingScreen() {
   );
   const footer = isLastPanel ? (
     <>
-      <Button label={t('onboarding.addFirstItem')} onPress={() => finish('ItemForm')} />
+      <Button label={t('onboarding.addFirstItem')} onPress={() => finishOnboarding('ItemForm')} />
       {skipButton}
     </>
   ) : (
@@ -75,7 +77,7 @@ export function OnboardingScreen() {
         <Text color="mutedText">{t(`onboarding.panels.${panel}.body`)}</Text>
         {panel === 'value' && <ValuePanel />}
         {panel === 'logging' && <LoggingPanel />}
-        {panel === 'start' && <StartPanel onImport={() => finish('Import')} />}
+        {panel === 'start' && <StartPanel onImport={() => finishOnboarding('Import')} />}
       </ScreenScroll>
     </Screen>
   );

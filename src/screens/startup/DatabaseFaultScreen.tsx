@@ -8,11 +8,11 @@ import type { DatabaseFault } from '../../hooks/data/useDatabaseFault';
 export function DatabaseFaultScreen({ fault }: { fault: DatabaseFault }) {
   const { t } = useTranslation();
   const { reopenDatabase, startEmpty } = useDatabaseRecovery();
-  const restore = useRestore();
+  const restoreBackup = useRestore();
   const isDamaged = fault === 'damaged';
   return (
     <FaultMessage kind={fault}>
-      {isDamaged && <Button label={t('backup.restore')} onPress={restore} />}
+      {isDamaged && <Button label={t('backup.restore')} onPress={restoreBackup} />}
       <Button
         variant={isDamaged ? 'secondary' : 'primary'}
         label={t('common.retry')}

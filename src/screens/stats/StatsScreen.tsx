@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CategoryBreakdown } from '../../components/stats/CategoryBreakdown';
+import { CategoryTotalsList } from '../../components/stats/CategoryTotalsList';
 import { ItemRanking } from '../../components/stats/ItemRanking';
 import { MonthlyChart } from '../../components/stats/MonthlyChart';
 import { TotalsCard } from '../../components/stats/TotalsCard';
@@ -65,7 +65,9 @@ export function StatsScreen() {
             body={t('stats.emptyBody')}
           />
         )}
-        {stats.totals.unwornCount > 0 && <UnwornLink count={stats.totals.unwornCount} />}
+        {stats.totals.unwornCount > 0 && (
+          <UnwornLink count={stats.totals.unwornCount} archivedCount={stats.archivedUnwornCount} />
+        )}
         {scopeSwitch}
         {hasItems && (
           <>
@@ -80,7 +82,7 @@ export function StatsScreen() {
               items={stats.idleItems}
               getDetail={item => formatLastWorn(item.lastWornOn)}
             />
-            <CategoryBreakdown rows={stats.categoryTotals} />
+            <CategoryTotalsList rows={stats.categoryTotals} />
           </>
         )}
       </ScreenScroll>

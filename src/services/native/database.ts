@@ -1,4 +1,10 @@
-import { DocumentDirectoryPath, exists, moveFile } from '@dr.pogodin/react-native-fs';
+import {
+  DocumentDirectoryPath,
+  exists,
+  moveFile,
+  readdir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 import { NitroSQLite } from 'react-native-nitro-sqlite';
 import type { NitroSQLiteConnection } from 'react-native-nitro-sqlite';
 import type { DatabaseService } from '../services';
@@ -6,6 +12,7 @@ import { createId } from './ids';
 import { createNitroDb } from './nitroDb';
 
 const DATABASE_NAME = 'wearworth.db';
+const QUARANTINE_PREFIX = 'damaged-';
 
 function openConnection(): NitroSQLiteConnection {
   try {
@@ -48,7 +55,13 @@ export function createDatabaseService(): DatabaseService {
         await closeConnection(connection);
         connection = null;
       }
-      await renameDatabaseFiles(`damaged-${createId()}.db`);
+      await renameDatabaseFiles(`${QUARANTINE_PREFIX}${createId()}.db`);
+    },
+    async deleteQuarantinedFiles() {
+      const fileNames = await readdir(DocumentDirectoryPath);
+      for (const fileName of fileNames.filter(name => name.startsWith(QUARANTINE_PREFIX))) {
+        await unlink(`${DocumentDirectoryPath}/${fileName}`);
+      }
     },
   };
 }

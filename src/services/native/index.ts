@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import { setSystemAppearance } from './appearance';
 import { clock } from './clock';
 import { createDatabaseService } from './database';
 import { datePicker } from './datePicker';
@@ -26,5 +27,6 @@ export const nativeServices: Services = {
   filePicker,
   viewCapture,
   datePicker,
+  setSystemAppearance,
   logError: error => console.error(error),
 };

@@ -4,8 +4,8 @@ import {
   countDaysBetween,
   getLastDay,
   toDay,
-  toLocalNoon,
 } from '../../../src/modules/dates/day';
+import { toLocalNoon } from '../../support/localNoon';
 import { resetTimeZone, setTimeZone, TIME_ZONES } from '../support/timeZone';
 
 /** Every day of 2024, which has 29 February and both daylight saving changes. */

@@ -1,5 +1,6 @@
-import { addDays, toLocalNoon } from '../../../src/modules/dates/day';
+import { addDays } from '../../../src/modules/dates/day';
 import { getTypicalWearRate } from '../../../src/modules/forecast/wearRate';
+import { toLocalNoon } from '../../support/localNoon';
 import { createItemSummary, TODAY } from '../support/records';
 
 const getPastDay = daysAgo => addDays(TODAY, -daysAgo);

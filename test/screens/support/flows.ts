@@ -76,6 +76,7 @@ export async function launchOnDamagedDatabase() {
     quarantine: jest.fn(async () => {
       currentFile = newFile;
     }),
+    deleteQuarantinedFiles: jest.fn(async () => {}),
   });
   return { ...services, damagedFile, newFile };
 }

@@ -39,10 +39,14 @@ const nativeFs = {
     filesByPath.set(destinationPath, readExistingFile(sourcePath));
     filesByPath.delete(sourcePath);
   },
-  async unlink(directory) {
-    const paths = [...filesByPath.keys()].filter(path => path.startsWith(`${directory}/`));
+  readDir: async directory =>
+    [...filesByPath.keys()]
+      .filter(path => path.startsWith(`${directory}/`))
+      .map(path => ({ path, name: path.slice(directory.length + 1) })),
+  async unlink(targetPath) {
+    const paths = [...filesByPath.keys()].filter(path => `${path}/`.startsWith(`${targetPath}/`));
     if (paths.length === 0) {
-      throw new Error(`ENOENT: ${directory}`);
+      throw new Error(`ENOENT: ${targetPath}`);
     }
     paths.forEach(path => filesByPath.delete(path));
   },

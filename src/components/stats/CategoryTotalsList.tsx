@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CategoryTotals } from '../../modules/stats/stats';
 import { joinDetails } from '../../modules/text/text';
-import { CostLabel } from '../items/ItemLine';
+import { CostLabel } from '../items/CostLabel';
 import { ListCard } from '../ui/Card';
 import { LIST_ROW_STYLE } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -11,7 +11,7 @@ import { Column, SpreadRow } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** Each bar shows a category's wears relative to the most worn category. */
-export function CategoryBreakdown({ rows }: { rows: CategoryTotals[] }) {
+export function CategoryTotalsList({ rows }: { rows: CategoryTotals[] }) {
   const { t } = useTranslation();
   const maxWearCount = Math.max(1, ...rows.map(row => row.wearCount));
   return (
