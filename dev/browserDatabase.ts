@@ -42,9 +42,21 @@ function createPersistentDb(engine: Database, storageKey: string): Db {
   });
 }
 
+/** Delays each statement outside a transaction, which keeps loading states on screen. */
+function addLatency(db: Db, latencyMs: number): Db {
+  return {
+    ...db,
+    async execute(sql, parameters) {
+      await new Promise(resolve => setTimeout(resolve, latencyMs));
+      return db.execute(sql, parameters);
+    },
+  };
+}
+
 /**
  * sql.js, saved in IndexedDB. Each `requestedSample` has its own database, filled on first use.
- * The URL parameter `seed` selects the sample's seed, and `transient` discards every change.
+ * The URL parameter `seed` selects the sample's seed, `transient` discards every change, and
+ * `latency` delays reads by that many milliseconds.
  */
 export function createBrowserDatabase(requestedSample: string | null): DatabaseService {
   const sampleName = SAMPLE_NAMES.find(name => name === requestedSample);
@@ -82,7 +94,9 @@ export function createBrowserDatabase(requestedSample: string | null): DatabaseS
   return {
     async open() {
       db ??= await loadDb();
-      return db;
+      return urlParameters.has('latency')
+        ? addLatency(db, Number(urlParameters.get('latency')))
+        : db;
     },
     async quarantine() {
       await set(`${quarantinePrefix}${Date.now()}`, await get(storageKey));

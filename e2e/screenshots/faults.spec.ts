@@ -59,17 +59,10 @@ defineScene(
   { allowsConsoleErrors: true },
 );
 
-defineScene('loading', async ({ page, open, find, tap, capture }) => {
-  await page.clock.install();
-  await open('demo');
-  // Query results are delivered by a timer, so a paused clock holds the skeleton on screen.
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await tap('Outfits');
-  await capture('loading-list');
-
-  await page.clock.resume();
-  await page.route('**/sql-wasm.wasm', () => {});
-  await page.reload();
+defineScene('loading', async ({ page, find, capture }) => {
+  await page.goto('/?sample=demo&latency=3000');
   await find('Loading').waitFor();
   await capture('loading-launch');
+  await find('Outfits').waitFor();
+  await capture('loading-list');
 });

@@ -111,7 +111,7 @@ describe('announcements', () => {
   test('a toast is announced', async () => {
     await renderApp({ items: [SHOES] });
     expect(await recordAnnouncements(() => addWear('Shoes'))).toEqual([
-      'Shoes is now £80.00 per wear · First outing!',
+      'Shoes is now £80.00 per wear · First outing! · Undo available',
     ]);
   });
 

@@ -1,11 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useCardContentWidth } from '../../hooks/shared/useCardContentWidth';
 import type { GarmentSource } from '../../modules/garments/garment';
-import { CONTENT_COLUMN, RADIUS, SCREEN_GUTTER, SPACING } from '../../theme/metrics';
+import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { GarmentGrid } from './GarmentGrid';
-
-/** The screen gutter, a card's padding and the panel's own padding, on both sides. */
-const HORIZONTAL_INSET = 2 * (SCREEN_GUTTER + SPACING.xl + SPACING.sm);
 
 /** A full-width panel of garments: an outfit, or an illustration. */
 export function GarmentCollage({
@@ -16,7 +14,7 @@ export function GarmentCollage({
   height: number;
 }) {
   const styles = useStyles();
-  const width = Math.min(useWindowDimensions().width, CONTENT_COLUMN.maxWidth) - HORIZONTAL_INSET;
+  const width = useCardContentWidth() - SPACING.xl;
   return (
     <View style={[styles.panel, { height }]}>
       <GarmentGrid items={items} width={width} height={height - SPACING.xl} isTilted />

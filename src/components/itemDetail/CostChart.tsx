@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+
 import { Circle, Path, Svg } from 'react-native-svg';
 import { useFormatters } from '../../hooks/settings/useFormatters';
+import { useCardContentWidth } from '../../hooks/shared/useCardContentWidth';
 import { toMonth } from '../../modules/dates/day';
 import type { CostPoint } from '../../modules/items/costHistory';
 import { joinDetails } from '../../modules/text/text';
@@ -18,7 +18,7 @@ export function CostChart({ points }: { points: CostPoint[] }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatMoney, formatShortMonth } = useFormatters();
-  const [width, setWidth] = useState(0);
+  const width = useCardContentWidth();
   const [startPoint] = points;
   const endPoint = points.at(-1);
   if (!startPoint || !endPoint) {
@@ -43,22 +43,18 @@ export function CostChart({ points }: { points: CostPoint[] }) {
       aria-label={t('itemDetail.chartLabel', { startMonth, startAmount, endAmount })}
       gap="xs"
     >
-      <View style={styles.plot} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-        {width > 0 && (
-          <Svg width={width} height={HEIGHT}>
-            <Path d={`${line}V${HEIGHT}H${INSET}Z`} fill={palette.accentFill} />
-            <Path
-              d={line}
-              fill="none"
-              stroke={palette.accent}
-              strokeWidth={2.5}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-            <Circle cx={getX(endPoint)} cy={getY(endPoint)} r={5} fill={palette.success} />
-          </Svg>
-        )}
-      </View>
+      <Svg width={width} height={HEIGHT}>
+        <Path d={`${line}V${HEIGHT}H${INSET}Z`} fill={palette.accentFill} />
+        <Path
+          d={line}
+          fill="none"
+          stroke={palette.accent}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        <Circle cx={getX(endPoint)} cy={getY(endPoint)} r={5} fill={palette.success} />
+      </Svg>
       <SpreadRow>
         <Text variant="caption" color="mutedText">
           {joinDetails(startMonth, startAmount)}
@@ -70,5 +66,3 @@ export function CostChart({ points }: { points: CostPoint[] }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ plot: { height: HEIGHT } });

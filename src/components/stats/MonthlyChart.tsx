@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { useFormatters } from '../../hooks/settings/useFormatters';
+import { useCardContentWidth } from '../../hooks/shared/useCardContentWidth';
 import type { MonthlyWearCount } from '../../modules/stats/stats';
 import { usePalette } from '../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
@@ -27,7 +27,8 @@ function ColumnLabel({ style, ...props }: TextProps) {
   );
 }
 
-function Bars({ values, maxValue, width }: { values: number[]; maxValue: number; width: number }) {
+function Bars({ values, maxValue }: { values: number[]; maxValue: number }) {
+  const width = useCardContentWidth();
   const palette = usePalette();
   const spacing = width / values.length - BAR_WIDTH;
   const bars = values.map((value, index) => ({
@@ -35,7 +36,8 @@ function Bars({ values, maxValue, width }: { values: number[]; maxValue: number;
     frontColor: index === values.length - 1 ? palette.success : palette.chartBar,
   }));
   return (
-    <View style={[styles.bars, { left: spacing / 2 }]}>
+    // The library wraps its bars in an unlabelled button, even with `disablePress`.
+    <View aria-hidden style={[styles.bars, { left: spacing / 2 }]}>
       <BarChart
         data={bars}
         width={width}
@@ -65,7 +67,7 @@ export function MonthlyChart({ months }: { months: MonthlyWearCount[] }) {
   const { t } = useTranslation();
   const { formatCount, formatLongMonth, formatMonthName } = useFormatters();
   const palette = usePalette();
-  const [width, setWidth] = useState(0);
+
   const title = t('stats.wearsPerMonth');
   const values = months.map(({ wearCount }) => wearCount);
   const maxValue = Math.max(1, ...values);
@@ -77,9 +79,9 @@ export function MonthlyChart({ months }: { months: MonthlyWearCount[] }) {
   return (
     <Card accessible role="img" aria-label={[title, ...descriptions].join('. ')}>
       <Text variant="rowTitle">{title}</Text>
-      <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View>
         <View style={[styles.columns, styles.plot, { borderColor: palette.border }]}>
-          {width > 0 && <Bars values={values} maxValue={maxValue} width={width} />}
+          <Bars values={values} maxValue={maxValue} />
           {months.map(({ month, wearCount }) => (
             <ColumnLabel
               key={month}
@@ -109,7 +111,12 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     overflow: 'hidden',
   },
-  bars: { position: 'absolute', top: VALUE_LABEL_HEIGHT - CHART_TOP_PADDING, right: 0 },
+  bars: {
+    position: 'absolute',
+    top: VALUE_LABEL_HEIGHT - CHART_TOP_PADDING,
+    right: 0,
+    pointerEvents: 'none',
+  },
   columns: { flexDirection: 'row', alignItems: 'flex-end' },
   column: { flex: 1 },
 });

@@ -1,12 +1,12 @@
 import { useWindowDimensions, View } from 'react-native';
-import { SCREEN_GUTTER, SPACING } from '../../theme/metrics';
+import { useCardContentWidth } from '../../hooks/shared/useCardContentWidth';
+import { SPACING } from '../../theme/metrics';
 import type { ColorName } from '../../theme/palettes';
 import { createStyleHook } from '../../theme/theme';
 import { Text } from './Text';
 
 type Fact = { label: string; value: string; color?: ColorName };
 
-const CARD_INSET = 2 * (SCREEN_GUTTER + SPACING.lg + 1);
 const DIVIDER_WIDTH = 15;
 
 /** Uses the average character widths of the label and value variants. */
@@ -17,9 +17,10 @@ function estimateWidth({ label, value }: Fact): number {
 /** A few labelled figures under a rule: side by side, or one to a line when they are long. */
 export function FactRow({ facts }: { facts: Fact[] }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const width = useCardContentWidth();
   const textWidth = facts.reduce((sum, fact) => sum + estimateWidth(fact) * fontScale, 0);
-  const isStacked = textWidth + (facts.length - 1) * DIVIDER_WIDTH > width - CARD_INSET;
+  const isStacked = textWidth + (facts.length - 1) * DIVIDER_WIDTH > width;
   return (
     <View style={[styles.facts, !isStacked && styles.inlineFacts]}>
       {facts.map(({ label, value, color }, index) => (

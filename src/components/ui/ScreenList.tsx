@@ -10,6 +10,8 @@ type ScreenListProps<Entry> = Omit<FlatListProps<Entry>, 'ListHeaderComponent'> 
   ref?: RefObject<FlatList<Entry> | null>;
   /** Cards and fields above the rows, spaced and kept clear of the keyboard as in `ScreenScroll`. */
   header?: ReactNode;
+  /** A `FlatList` prop that its TypeScript types omit: with a stable `renderItem`, unchanged cells are skipped. */
+  strictMode?: boolean;
 };
 
 /** A screen's virtualised list. It mounts about five screens of rows, however long it is. */

@@ -1,9 +1,10 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { FlatList } from 'react-native';
 import { useToday } from '../../hooks/dates/useToday';
+import { useFirstScreenRows } from '../../hooks/shared/useFirstScreenRows';
 import { useIsCompact } from '../../hooks/shared/useIsCompact';
 import { useWardrobeList } from '../../hooks/wardrobe/useWardrobeList';
 import { useLogWears } from '../../hooks/wears/useLogWears';
@@ -23,13 +24,20 @@ import { ItemRow } from './ItemRow';
 import { WardrobeControls } from './WardrobeControls';
 import { WardrobeTitle } from './WardrobeTitle';
 
+const HEADER_HEIGHT = 190;
+const MIN_ROW_HEIGHT = 96;
+
 /** The Wardrobe tab when there is at least one item. */
 export function WardrobeList({ itemsById }: { itemsById: ItemsById }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const logWears = useLogWears();
-  const { rows, sortOrder, filter, currentCount, archivedCount } = useWardrobeList(itemsById);
+  const { rows, view, currentCount, archivedCount } = useWardrobeList(itemsById);
+  const firstScreenRowCount = Math.ceil(
+    (useWindowDimensions().height - HEADER_HEIGHT) / MIN_ROW_HEIGHT,
+  );
+  const shownRows = useFirstScreenRows(rows, firstScreenRowCount, view);
   const todayWears = useDayWears(useToday()).data;
   const wornTodayIds = useMemo(() => new Set(todayWears?.map(wear => wear.itemId)), [todayWears]);
   const wornTodayCount = pickItems(itemsById, [...wornTodayIds]).filter(
@@ -40,7 +48,7 @@ export function WardrobeList({ itemsById }: { itemsById: ItemsById }) {
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter, sortOrder]);
+  }, [view]);
 
   const openItem = useCallback(
     (item: ItemSummary) => navigation.navigate('ItemDetail', { itemId: item.id }),
@@ -49,6 +57,18 @@ export function WardrobeList({ itemsById }: { itemsById: ItemsById }) {
   const addWear = useCallback(
     (item: ItemSummary) => logWears({ items: [item], onDateError: showErrorToast }),
     [logWears],
+  );
+
+  const renderRow = useCallback(
+    ({ item }: { item: ItemSummary }) => (
+      <ItemRow
+        item={item}
+        isWornToday={wornTodayIds.has(item.id)}
+        onOpen={openItem}
+        onAddWear={addWear}
+      />
+    ),
+    [addWear, openItem, wornTodayIds],
   );
 
   // With enlarged text the controls would fill the screen, so they scroll with the rows.
@@ -61,7 +81,7 @@ export function WardrobeList({ itemsById }: { itemsById: ItemsById }) {
   );
 
   const emptyState =
-    currentCount === 0 && !filter.isArchivedOnly ? (
+    currentCount === 0 && !view.filter.isArchivedOnly ? (
       <AddItemPrompt title={t('wardrobe.allArchivedTitle')} body={t('wardrobe.allArchivedBody')} />
     ) : (
       <MessageCard
@@ -77,15 +97,10 @@ export function WardrobeList({ itemsById }: { itemsById: ItemsById }) {
     <Screen header={header}>
       <ScreenList
         ref={listRef}
-        data={rows}
-        renderItem={({ item }) => (
-          <ItemRow
-            item={item}
-            isWornToday={wornTodayIds.has(item.id)}
-            onOpen={openItem}
-            onAddWear={addWear}
-          />
-        )}
+        data={shownRows}
+        initialNumToRender={firstScreenRowCount}
+        renderItem={renderRow}
+        strictMode
         header={isCompact && controls}
         keyboardDismissMode="on-drag"
         ListEmptyComponent={emptyState}

@@ -1,8 +1,11 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import type { Db } from '../../db/db';
 import { findItemSummaries } from '../../db/itemRepository';
 import type { ItemsById } from '../../modules/items/item';
 import { recordDatabaseError } from '../../store/databaseHealthStore';
+
+// The default scheduler is a timer, which shows each result a frame after it has arrived.
+notifyManager.setScheduler(callback => Promise.resolve().then(callback));
 
 export const QUERY_KEYS = {
   connection: ['connection'],

@@ -40,8 +40,7 @@ export function useWardrobeList(itemsById: ItemsById) {
 
   return {
     rows,
-    sortOrder,
-    filter,
+    view: snapshot.view,
     archivedCount,
     currentCount: sortedItems.length - archivedCount,
   };

@@ -7,6 +7,7 @@ import { MonthlyChart } from '../../components/stats/MonthlyChart';
 import { TotalsCard } from '../../components/stats/TotalsCard';
 import { UnwornLink } from '../../components/stats/UnwornLink';
 import { ListCard } from '../../components/ui/Card';
+import { Deferred } from '../../components/ui/Deferred';
 import { IconButton } from '../../components/ui/IconButton';
 import { SwitchRow } from '../../components/ui/ListRow';
 import { FallbackScreen, QueryFallback } from '../../components/ui/QueryFallback';
@@ -77,12 +78,14 @@ export function StatsScreen() {
               <QueryFallback query={monthsQuery} />
             )}
             <ItemRanking title={t('stats.bestValue')} items={stats.bestValueItems} />
-            <ItemRanking
-              title={t('stats.idleItems')}
-              items={stats.idleItems}
-              getDetail={item => formatLastWorn(item.lastWornOn)}
-            />
-            <CategoryTotalsList rows={stats.categoryTotals} />
+            <Deferred>
+              <ItemRanking
+                title={t('stats.idleItems')}
+                items={stats.idleItems}
+                getDetail={item => formatLastWorn(item.lastWornOn)}
+              />
+              <CategoryTotalsList rows={stats.categoryTotals} />
+            </Deferred>
           </>
         )}
       </ScreenScroll>
