@@ -7,7 +7,7 @@ import type { ItemSummary, ItemsById } from '../../modules/items/item';
 import { groupWearsByOutfit } from '../../modules/wears/wear';
 import type { WearEntry, WearGroup } from '../../modules/wears/wear';
 import { useToday } from '../dates/useToday';
-import { useCalendarDays, useDayWears } from '../wears/useWearQueries';
+import { useCalendarMonth, useDayWears } from '../wears/useWearQueries';
 
 /** Wear `id`, at `index` in its `group`. `groupItems` are the group's distinct items. */
 export type DayRow = {
@@ -31,14 +31,13 @@ function buildDayRows(wears: readonly WearEntry[], itemsById: ItemsById): DayRow
 export function useCalendar(itemsById: ItemsById) {
   const today = useToday();
   const [selectedDay, selectDay] = useState(today);
-  const month = toMonth(selectedDay);
-  const monthQuery = useCalendarDays(month);
+  const monthQuery = useCalendarMonth(toMonth(selectedDay));
   const dayQuery = useDayWears(selectedDay);
 
   const summariesByDay = useMemo(
     () =>
       new Map(
-        monthQuery.data?.map(({ wornOn, wearCount, firstItemId }) => [
+        monthQuery.data?.days.map(({ wornOn, wearCount, firstItemId }) => [
           wornOn,
           { wearCount, item: itemsById.get(firstItemId) },
         ]),
@@ -51,7 +50,7 @@ export function useCalendar(itemsById: ItemsById) {
   );
 
   return {
-    month,
+    month: monthQuery.data?.month ?? toMonth(selectedDay),
     monthQuery,
     summariesByDay,
     selectedDay,

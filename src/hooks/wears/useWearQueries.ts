@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import {
   countItemWearsByDay,
   listCalendarDays,
@@ -9,13 +10,19 @@ import { QUERY_KEYS } from '../data/queryCache';
 import { useDbQuery } from '../data/useDbQuery';
 import { usePagedRecords } from '../data/usePagedRecords';
 
+/** `data` stays on the previous day until the new one is read, so that a list does not flash. */
 export function useDayWears(day: Day) {
-  return useDbQuery([...QUERY_KEYS.records, 'dayWears', day], db => listDayWears(db, day));
+  return useDbQuery([...QUERY_KEYS.records, 'dayWears', day], db => listDayWears(db, day), {
+    placeholderData: keepPreviousData,
+  });
 }
 
-export function useCalendarDays(month: Month) {
-  return useDbQuery([...QUERY_KEYS.records, 'calendarDays', month], db =>
-    listCalendarDays(db, month),
+/** `data.month` stays on the previous month until the new one is read. */
+export function useCalendarMonth(month: Month) {
+  return useDbQuery(
+    [...QUERY_KEYS.records, 'calendarMonth', month],
+    async db => ({ month, days: await listCalendarDays(db, month) }),
+    { placeholderData: keepPreviousData },
   );
 }
 
