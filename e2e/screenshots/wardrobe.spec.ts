@@ -57,8 +57,11 @@ defineScene('calendar and forecast', async ({ open, tap, type, capture }) => {
   await capture('calendar');
   await tap('Previous month');
   await capture('calendar-previous-month');
-  await tap('Next month', 'Log what you wore', /^Cotton tee · /, /^Merino jumper · /);
+  await tap('Next month', 'Log what you wore', /^Cotton tee · /);
   await capture('calendar-log');
+  await type('Search your items', 'merino');
+  await tap(/^Merino jumper · /);
+  await capture('calendar-log-search');
   await tap('Log 2 items');
   await capture('calendar-same-day');
   await tap('Log all');

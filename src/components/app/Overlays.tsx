@@ -26,9 +26,9 @@ export function Overlays({ children }: { children: ReactNode }) {
         {children}
       </Column>
       <DateSheetHost />
+      <ToastHost />
       <DialogHost />
       <ProgressHost />
-      <ToastHost />
     </>
   );
 }

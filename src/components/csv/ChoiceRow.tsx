@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 import { joinDetails } from '../../modules/text/text';
 import { Icon } from '../ui/Icon';
 import { LIST_ROW_STYLE } from '../ui/ListRow';
-import { Column, Row } from '../ui/Stack';
+import { Row } from '../ui/Stack';
+import { OptionLabel } from '../ui/OptionLabel';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -19,16 +20,7 @@ type ChoiceRowProps = {
 export function ChoiceRow({ title, detail, value, isUnset, onPress }: ChoiceRowProps) {
   return (
     <Touchable label={joinDetails(title, value)} onPress={onPress} style={LIST_ROW_STYLE}>
-      <Column isFlexible>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="caption" color="mutedText" numberOfLines={1}>
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
+      <OptionLabel label={title} detail={detail} />
       <Row gap="xs" style={styles.choice}>
         <Text variant="label" color={isUnset ? 'mutedText' : 'accent'} numberOfLines={2}>
           {value}

@@ -26,8 +26,10 @@ export function OutfitCard({ outfit, isWornToday }: { outfit: Outfit; isWornToda
   const { formatCostPerWear } = useItemLabels();
   const { dateError, logToday, logPickedDay } = useLogControls(outfit.currentMembers, outfit);
   const { name, costPerWear, unwornCount, isLoggable } = outfit;
+  const archivedCount = outfit.members.length - outfit.currentMembers.length;
   const summary = [
     t('items.count', { count: outfit.members.length }),
+    ...(archivedCount > 0 ? [t('items.archivedCount', { count: archivedCount })] : []),
     t('outfits.logCount', { count: outfit.logCount }),
   ];
   const unwornNote =

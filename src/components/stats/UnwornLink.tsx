@@ -21,7 +21,7 @@ export function UnwornLink({ count, archivedCount }: { count: number; archivedCo
       <ActionRow
         icon="sparkles"
         title={t('stats.unworn', { count })}
-        detail={archivedCount > 0 ? t('stats.unwornArchived', { count: archivedCount }) : undefined}
+        detail={archivedCount > 0 ? t('items.archivedCount', { count: archivedCount }) : undefined}
         onPress={openUnwornItems}
       />
     </Card>

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-end',
+    alignItems: 'baseline',
     overflow: 'hidden',
   },
   part: { maxWidth: '100%' },

@@ -5,9 +5,9 @@ import { joinDetails } from '../../modules/text/text';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { Icon } from './Icon';
+import { OptionLabel } from './OptionLabel';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
-import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -44,16 +44,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
         style={[styles.option, isSelected && styles.selectedOption]}
       >
         {renderLeading?.(value)}
-        <Column isFlexible>
-          <Text variant="strong" numberOfLines={2}>
-            {label}
-          </Text>
-          {detail ? (
-            <Text variant="caption" color="mutedText" numberOfLines={1}>
-              {detail}
-            </Text>
-          ) : null}
-        </Column>
+        <OptionLabel label={label} detail={detail} />
         {isSelected && <Icon name="checkmark-circle" color="accent" />}
       </Touchable>
     );

@@ -61,7 +61,7 @@ function Toast({ content: { message, detail, isError, onUndo, link } }: { conten
         color={isError ? 'toastDanger' : 'toastSuccess'}
       />
       <Column isFlexible style={link && styles.linkedText}>
-        <Text variant="strong" color="inverseText">
+        <Text variant="strong" color="inverseText" style={styles.message}>
           {message}
         </Text>
         {detail ? (
@@ -82,7 +82,11 @@ export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   const toast = useToastStore(state => state.toast);
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.layer}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[styles.layer, toast?.isError && styles.errorLayer]}
+    >
       {toast && <Toast key={toast.id} content={toast} />}
     </KeyboardAvoidingView>
   );
@@ -95,13 +99,16 @@ const useStyles = createStyleHook(palette => ({
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
+  // A dialog covers other toasts, but an action inside it can fail and must say so.
+  errorLayer: { zIndex: 1 },
+  message: { fontSize: 14 },
   toast: {
     ...CONTENT_COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     minHeight: 56,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.tile,
     backgroundColor: palette.toast,

@@ -5,7 +5,8 @@ export const items = {
   notWorn: 'Not worn yet',
   free: 'Gift/free',
   archived: 'Archived',
-  perWearSuffix: '/ wear',
+  archivedCount: '{{count, number}} archived',
+  perWearSuffix: '/\u00a0wear',
   perWear: '{{amount}} per wear',
   search: 'Search your items',
   categories: {

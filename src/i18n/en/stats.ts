@@ -11,7 +11,7 @@ export const stats = {
   totalValue: 'Total value',
   unworn_one: '{{count, number}} item ready for a first outing',
   unworn_other: '{{count, number}} items ready for a first outing',
-  unwornArchived: '{{count, number}} archived',
+
   includeArchived: 'Include archived',
   wearsPerMonth: 'Wears per month',
   bestValue: 'Best value',
