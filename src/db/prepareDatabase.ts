@@ -3,8 +3,6 @@ import { MIGRATIONS } from './migrations';
 
 export type DatabaseFault = 'damaged' | 'newerSchema' | 'unavailable';
 
-/** With the default of 2 MiB, a large restore spends most of its time evicting index pages. */
-const MAX_PAGE_CACHE_KIB = 32_768;
 const NEWER_SCHEMA_ERROR_NAME = 'NewerSchemaError';
 
 async function enableForeignKeys(db: Db): Promise<void> {
@@ -46,7 +44,6 @@ async function applyMigrations(db: Db): Promise<void> {
 /** Enables foreign keys and upgrades the schema. Call it on every newly opened connection. */
 export async function prepareDatabase(db: Db): Promise<void> {
   await enableForeignKeys(db);
-  await db.execute(`PRAGMA cache_size = -${MAX_PAGE_CACHE_KIB}`);
   await applyMigrations(db);
 }
 

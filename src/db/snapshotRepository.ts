@@ -4,6 +4,9 @@ import type { Db, ProgressListener, SqlExecutor } from './db';
 import { getSettings, replaceSettings } from './settingsRepository';
 import { insertRows, listRows, TABLE_NAMES } from './tables';
 
+/** With the default of 2 MiB, a large restore keeps evicting the index pages that it updates. */
+const RESTORE_PAGE_CACHE_KIB = 32_768;
+
 export function readSnapshot(db: Db, defaultSettings: Settings): Promise<Snapshot> {
   return db.transaction(async transaction => ({
     settings: await getSettings(transaction, defaultSettings),
@@ -29,6 +32,7 @@ export function restoreSnapshot(
 ): Promise<void> {
   const totalRowCount = TABLE_NAMES.reduce((sum, tableName) => sum + snapshot[tableName].length, 0);
   return db.transaction(async transaction => {
+    await transaction.execute(`PRAGMA cache_size = -${RESTORE_PAGE_CACHE_KIB}`);
     await clearTables(transaction);
     await replaceSettings(transaction, snapshot.settings);
     let insertedRowCount = 0;
