@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { getControl, press, queryControl } from '../support/actions';
+import { advanceTime, getControl, press, queryControl } from '../support/actions';
 import { renderApp } from '../support/renderApp';
-import { listRowNames, openItem } from '../support/wardrobeActions';
+import { countRows, listRowNames, openItem } from '../support/wardrobeActions';
 import { ARCHIVED_HAT, COAT, TEE, TODAY } from '../support/wardrobeFixture';
 import { listLabels, openOutfit, pressEach, selectRows, toggleItems } from './support/flows';
 
@@ -91,4 +91,20 @@ describe('in an outfit', () => {
     await press('Save');
     expect(screen.getByLabelText('Items: 2')).toBeOnTheScreen();
   });
+});
+
+test('a second tap on Restore does not land on the Log wear button that replaces it', async () => {
+  const services = await renderApp({ items: [COAT] });
+  await openItem('Wool coat');
+  await pressEach(/^Archive · /, 'Restore to wardrobe', 'Log wear');
+  expect(await countRows(services, 'wears')).toBe(COAT.wornOn.length);
+});
+
+test('a restored item can be logged a moment later', async () => {
+  const services = await renderApp({ items: [COAT] });
+  await openItem('Wool coat');
+  await pressEach(/^Archive · /, 'Restore to wardrobe');
+  await advanceTime(500);
+  await press('Log wear');
+  expect(await countRows(services, 'wears')).toBe(COAT.wornOn.length + 1);
 });

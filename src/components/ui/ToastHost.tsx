@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/shared/useAnnouncement';
 import { useEntranceStyle } from '../../hooks/shared/useEntranceStyle';
+import { useInputDelay } from '../../hooks/shared/useInputDelay';
 import { joinDetails } from '../../modules/text/text';
 import { hideToast, useToastStore } from '../../store/toastStore';
 import type { ToastContent } from '../../store/toastStore';
@@ -16,8 +17,6 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 5000;
-/** A toast can appear under the finger, so the second tap of a double tap must pass through it. */
-const INPUT_DELAY_MS = 350;
 
 function ToastAction({ label, onPress }: { label: string; onPress(): void }) {
   return (
@@ -34,15 +33,12 @@ function Toast({ content: { message, detail, isError, onUndo, link } }: { conten
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle(SPACING.lg);
-  const [acceptsInput, setAcceptsInput] = useState(false);
+  const acceptsInput = useInputDelay();
   useAnnouncement(joinDetails(message, detail, onUndo && t('common.undoAvailable')));
 
   useEffect(() => {
-    const timers = [
-      setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS),
-      setTimeout(hideToast, TOAST_DURATION_MS),
-    ];
-    return () => timers.forEach(clearTimeout);
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
   }, []);
 
   return (

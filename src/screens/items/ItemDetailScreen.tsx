@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CostCard } from '../../components/itemDetail/CostCard';
 import { ItemFacts } from '../../components/itemDetail/ItemFacts';
@@ -6,6 +7,7 @@ import { RecentWears } from '../../components/itemDetail/RecentWears';
 import { TrendCard } from '../../components/itemDetail/TrendCard';
 import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
+import { DelayedInput } from '../../components/ui/DelayedInput';
 import { IconButton } from '../../components/ui/IconButton';
 import { ActionRow } from '../../components/ui/ListRow';
 import { FallbackScreen } from '../../components/ui/QueryFallback';
@@ -29,6 +31,13 @@ function ItemDetail({ item }: { item: ItemSummary }) {
   const { formatColour } = useItemLabels();
   const logControls = useLogControls([item]);
   const { archiveItem, unarchiveItem, confirmDelete } = useItemActions(item);
+  const [wasRestored, setWasRestored] = useState(false);
+
+  function restoreItem() {
+    setWasRestored(true);
+    return unarchiveItem();
+  }
+
   const openShareCard = () =>
     navigation.navigate('ShareCard', { template: 'item', itemId: item.id });
 
@@ -49,10 +58,12 @@ function ItemDetail({ item }: { item: ItemSummary }) {
       />
     </TitleBar>
   );
+  const logBar = <LogBar label={t('wears.log')} controls={logControls} />;
+  const currentItemFooter = wasRestored ? <DelayedInput>{logBar}</DelayedInput> : logBar;
   const footer = isArchived(item) ? (
-    <Button icon="arrow-undo-outline" label={t('itemDetail.restore')} onPress={unarchiveItem} />
+    <Button icon="arrow-undo-outline" label={t('itemDetail.restore')} onPress={restoreItem} />
   ) : (
-    <LogBar label={t('wears.log')} controls={logControls} />
+    currentItemFooter
   );
 
   return (
