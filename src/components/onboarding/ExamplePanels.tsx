@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useItemLabels } from '../../hooks/items/useItemLabels';
 import { useAnnouncement } from '../../hooks/shared/useAnnouncement';
 import { useFormatters } from '../../hooks/settings/useFormatters';
+import { useIsNarrow } from '../../hooks/shared/useIsNarrow';
 import { ILLUSTRATIONS } from '../../modules/garments/illustrations';
 import { getCostPerWear } from '../../modules/items/costPerWear';
 import { GarmentCollage } from '../garments/GarmentCollage';
@@ -20,12 +21,18 @@ function getExampleCost(wearCount: number): number {
   return getCostPerWear({ priceMinor: EXAMPLE_PRICE_MINOR, wearCount }) ?? 0;
 }
 
+/** On the smallest phones the drawing shrinks, so that the figures show without scrolling. */
+function useIllustrationHeight(): number {
+  return useIsNarrow() ? 100 : 220;
+}
+
 export function ValuePanel() {
+  const illustrationHeight = useIllustrationHeight();
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   return (
     <Card>
-      <GarmentCollage items={ILLUSTRATIONS.coat} height={230} />
+      <GarmentCollage items={ILLUSTRATIONS.coat} height={illustrationHeight} />
       <FactRow
         facts={EXAMPLE_WEAR_COUNTS.map(count => ({
           label: t('wears.count', { count }),
@@ -39,13 +46,14 @@ export function ValuePanel() {
 
 /** A practice "+1 wear" button. Nothing is stored. */
 export function LoggingPanel() {
+  const illustrationHeight = useIllustrationHeight();
   const { t } = useTranslation();
   const [wearCount, setWearCount] = useState(1);
   const { formatCostPerWear } = useItemLabels();
   useAnnouncement(wearCount > 1 ? formatCostPerWear(getExampleCost(wearCount)) : null);
   return (
     <Card>
-      <GarmentCollage items={ILLUSTRATIONS.boots} height={200} />
+      <GarmentCollage items={ILLUSTRATIONS.boots} height={illustrationHeight} />
       <Row>
         <Column isFlexible>
           <Text variant="overline" color="mutedText">

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRestore } from '../../hooks/backup/useRestore';
 import { useSettings, useUpdateSettings } from '../../hooks/settings/useSettings';
+import { useIsNarrow } from '../../hooks/shared/useIsNarrow';
 import { ILLUSTRATIONS } from '../../modules/garments/illustrations';
 import { formatCurrencyLabel, listSuggestedCurrencies } from '../../modules/money/currencies';
 import { useServices } from '../../services/ServicesContext';
@@ -18,13 +19,14 @@ export function StartPanel({ onImport }: { onImport(): void }) {
   const { currencyCode } = useSettings();
   const updateSettings = useUpdateSettings();
   const restoreBackup = useRestore();
+  const isNarrow = useIsNarrow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The chosen currency is appended, so that choosing a chip never reorders the chips.
   const suggestedCodes = listSuggestedCurrencies([locale.currencyCode]).map(({ code }) => code);
   const currencies = listSuggestedCurrencies([...suggestedCodes, currencyCode]);
   return (
     <>
-      <GarmentCollage items={ILLUSTRATIONS.weekend} height={140} />
+      {!isNarrow && <GarmentCollage items={ILLUSTRATIONS.weekend} height={140} />}
       <Card>
         <Text role="heading" variant="rowTitle">
           {t('onboarding.currency')}
